@@ -1,0 +1,3 @@
+export * from './fix';
+export * from './geometry';
+export * from './route';
