@@ -1,0 +1,74 @@
+import { readFile, stat } from 'node:fs/promises';
+import { unzipSync, type Unzipped } from 'fflate';
+import { UserError } from '../../cli/user-error';
+
+const BYTES_PER_MB = 1_000_000;
+export const MAX_INPUT_MB = 100;
+export const MAX_ARCHIVE_ENTRY_COUNT = 5_000;
+
+export function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+/** Throws a UserError that begins with `subject` if `byteCount` exceeds `limitMb`. */
+export function assertSizeWithinLimit(subject: string, byteCount: number, limitMb: number): void {
+  if (byteCount <= limitMb * BYTES_PER_MB) return;
+  const sizeMb = Math.ceil(byteCount / BYTES_PER_MB);
+  throw new UserError(`${subject} is ${sizeMb} MB, over the limit of ${limitMb} MB. Export only this trail.`);
+}
+
+/** Reads a regular, non-empty file of at most `limitMb`. */
+export async function readInputFile(filePath: string, limitMb = MAX_INPUT_MB): Promise<Buffer> {
+  const throwReadError = (error: NodeJS.ErrnoException): never => {
+    const cause = error.code === 'ENOENT' ? 'there is no such file' : `cannot be read (${error.code})`;
+    throw new UserError(`${filePath}: ${cause}.`);
+  };
+  const stats = await stat(filePath).catch(throwReadError);
+  if (!stats.isFile()) throw new UserError(`${filePath}: not a file.`);
+  if (stats.size === 0) throw new UserError(`${filePath}: the file is empty. Export it again.`);
+  assertSizeWithinLimit(`${filePath}: the file`, stats.size, limitMb);
+  return readFile(filePath).catch(throwReadError);
+}
+
+export function decodeUtf8(bytes: Uint8Array, filePath: string): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new UserError(
+      `${filePath}: not UTF-8 text, so letters such as ŵ would be garbled. Save it as UTF-8.`,
+    );
+  }
+}
+
+/** Extracts the ZIP entries whose names match `namePattern`, if together they expand to at most `limitMb`. */
+export function extractArchive(
+  bytes: Uint8Array,
+  filePath: string,
+  namePattern: RegExp,
+  limitMb: number,
+): Unzipped {
+  let entryCount = 0;
+  let expandedBytes = 0;
+  try {
+    return unzipSync(bytes, {
+      filter: ({ name, size, originalSize }) => {
+        entryCount += 1;
+        if (entryCount > MAX_ARCHIVE_ENTRY_COUNT) {
+          throw new UserError(
+            `${filePath}: the archive is over the limit of ${MAX_ARCHIVE_ENTRY_COUNT} files.`,
+          );
+        }
+        if (!namePattern.test(name)) return false;
+        // fflate allocates no more than the declared size, so a false declaration cannot exceed the limit.
+        expandedBytes += Math.max(size, originalSize);
+        assertSizeWithinLimit(`${filePath}: the unpacked content`, expandedBytes, limitMb);
+        return true;
+      },
+    });
+  } catch (error) {
+    if (error instanceof UserError) throw error;
+    throw new UserError(
+      `${filePath}: cannot be unpacked (${getErrorMessage(error)}). Save it again, without a password.`,
+    );
+  }
+}

@@ -1,0 +1,34 @@
+import { kml } from '@tmcw/togeojson';
+import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
+import type { Feature, Geometry } from 'geojson';
+import { UserError } from '../../cli/user-error';
+import { decodeUtf8, extractArchive, getErrorMessage, readInputFile } from './input-file';
+
+/** Lower than MAX_INPUT_MB because KML is parsed into a DOM. */
+export const MAX_KML_MB = 20;
+
+function parseKml(bytes: Uint8Array, filePath: string): Feature<Geometry | null>[] {
+  const xml = decodeUtf8(bytes, filePath).trimStart();
+  try {
+    const document = new DOMParser({ onError: onErrorStopParsing }).parseFromString(xml, 'text/xml');
+    // Google Earth accepts "lng, lat". togeojson would read the space as the start of another position.
+    for (const element of document.getElementsByTagName('coordinates')) {
+      element.textContent = (element.textContent ?? '').replace(/,\s+/g, ',');
+    }
+    return kml(document).features;
+  } catch (error) {
+    throw new UserError(`${filePath}: not valid KML (${getErrorMessage(error)}). Export it again.`);
+  }
+}
+
+export async function readKmlFile(filePath: string): Promise<Feature<Geometry | null>[]> {
+  return parseKml(await readInputFile(filePath, MAX_KML_MB), filePath);
+}
+
+export async function readKmzFile(filePath: string): Promise<Feature<Geometry | null>[]> {
+  const archive = await readInputFile(filePath);
+  const documents = Object.values(extractArchive(archive, filePath, /^(?!__MACOSX\/).*\.kml$/i, MAX_KML_MB));
+  if (documents.length === 0)
+    throw new UserError(`${filePath}: the archive holds no .kml file. Export it again.`);
+  return documents.flatMap((bytes) => parseKml(bytes, filePath));
+}
