@@ -1,0 +1,3 @@
+export * from './html';
+export * from './theme';
+export * from './title-font';
