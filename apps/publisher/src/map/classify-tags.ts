@@ -47,7 +47,7 @@ const LINE_RULES: Rule<LineKind>[] = [
   ['lane', 'highway', ['service', 'busway']],
   ['path', 'highway', ['footway', 'path', 'cycleway', 'bridleway', 'steps', 'track']],
   ['railway', 'railway', ['rail', 'light_rail', 'narrow_gauge', 'preserved', 'funicular']],
-  ['tram', 'railway', ['tram']],
+  ['minorRailway', 'railway', ['tram']],
   ['river', 'waterway', ['river', 'canal']],
   ['stream', 'waterway', ['stream']],
   ['pier', 'man_made', ['pier', 'breakwater']],
@@ -68,7 +68,8 @@ function matchesTag(tags: Tags, key: string, values?: string[]): boolean {
 }
 
 function isHidden(tags: Tags): boolean {
-  return matchesTag(tags, 'location', ['underground']) || matchesTag(tags, 'indoor');
+  const isBelowGround = matchesTag(tags, 'location', ['underground']) || Number(tags.level) < 0;
+  return isBelowGround || matchesTag(tags, 'indoor');
 }
 
 /** In Wales `name` holds either language, or both separated by a slash. */
@@ -103,7 +104,13 @@ export function classifyLine(tags: Tags): LineAttributes | null {
   if (matchesTag(tags, 'tunnel', ['yes', 'culvert']) && line.kind !== 'path') return null;
 
   const widthM = matchesTag(tags, 'waterway') ? Number.parseFloat(tags.width ?? '') || 0 : 0;
-  return { ...line, isBridge: matchesTag(tags, 'bridge'), widthM };
+  const isSiding = line.kind === 'railway' && matchesTag(tags, 'service');
+  return {
+    names: line.names,
+    kind: isSiding ? 'minorRailway' : line.kind,
+    isBridge: matchesTag(tags, 'bridge'),
+    widthM,
+  };
 }
 
 /** Returns null if a point with `tags` is not drawn. */

@@ -10,6 +10,10 @@ const WALKING_METRES_PER_UNIT = 2;
 const WIDTH_SCALING_EXPONENT = 0.55;
 const MIN_LINE_WIDTH = 0.8;
 const CASING_WIDTH = 0.65;
+/** A thinner line and its casing would blend into the ground colour, so only the casing is drawn. */
+const MIN_CASED_WIDTH = 1.45;
+const MAX_BRIDGE_METRES_PER_UNIT = 12;
+const ROUND_CAP = 'stroke-linecap="round"';
 
 /** SVG for features that merge where they touch: every casing is drawn before any fill. */
 interface Layer {
@@ -41,7 +45,32 @@ function drawAreas(areas: AreaFeature<Point>[], kinds: AreaKind[], canvas: Canva
     });
 }
 
-/** Draws the `lines` of one kind as one path for each width. */
+function drawLineFill(pathData: string, style: LineStyle, width: number): string {
+  const dashArray = style.dashes?.map((length) => length * width).join(' ');
+  return drawStroke(pathData, style.color, width, dashArray ? `stroke-dasharray="${dashArray}"` : ROUND_CAP);
+}
+
+function drawGroundLine(pathData: string, style: LineStyle, width: number): Layer {
+  if (!style.casing) return { casings: '', fills: drawLineFill(pathData, style, width) };
+  if (width < MIN_CASED_WIDTH && !style.dashes) {
+    return { casings: drawStroke(pathData, style.casing, width * CASING_WIDTH), fills: '' };
+  }
+  return {
+    casings: drawStroke(pathData, style.casing, width + 2 * CASING_WIDTH, ROUND_CAP),
+    fills: drawLineFill(pathData, style, width),
+  };
+}
+
+function drawBridge(pathData: string, style: LineStyle, width: number): Layer {
+  const deckWidth = style.dashes ? 2 * (width + CASING_WIDTH) : width;
+  const deckColor = style.dashes && style.casing ? style.casing : COLORS.street;
+  return {
+    casings: drawStroke(pathData, COLORS.bridgeCasing, deckWidth + 2 * CASING_WIDTH),
+    fills: drawStroke(pathData, deckColor, deckWidth) + drawLineFill(pathData, style, width),
+  };
+}
+
+/** Draws the `lines` of one kind, as one path for each width. */
 function drawLines(
   lines: LineFeature<Point>[],
   kind: StrokedLineKind,
@@ -52,32 +81,16 @@ function drawLines(
   if (!isVisibleAtScale(style, canvas.metresPerUnit)) return [];
 
   const scale = (WALKING_METRES_PER_UNIT / canvas.metresPerUnit) ** WIDTH_SCALING_EXPONENT;
+  const showsBridges = canvas.metresPerUnit <= MAX_BRIDGE_METRES_PER_UNIT;
   const pathDataByWidth = new Map<number, string>();
   for (const line of lines) {
-    if (line.kind !== kind || line.isBridge !== isBridge) continue;
+    if (line.kind !== kind || (line.isBridge && showsBridges) !== isBridge) continue;
     const width = Math.max(MIN_LINE_WIDTH, style.width * scale, line.widthM / canvas.metresPerUnit);
     pathDataByWidth.set(width, (pathDataByWidth.get(width) ?? '') + formatLine(line.vertices));
   }
 
-  return [...pathDataByWidth].map(([width, pathData]) => {
-    const roundCap = 'stroke-linecap="round"';
-    const dashArray = style.dashes?.map((length) => length * width).join(' ');
-    const fills = drawStroke(
-      pathData,
-      style.color,
-      width,
-      dashArray ? `stroke-dasharray="${dashArray}"` : roundCap,
-    );
-    const casedWidth = width + 2 * CASING_WIDTH * Math.min(1, Math.sqrt(scale));
-    if (!isBridge)
-      return { fills, casings: style.casing ? drawStroke(pathData, style.casing, casedWidth, roundCap) : '' };
-
-    const deckWidth = style.dashes ? casedWidth + width : width;
-    const parapets = drawStroke(pathData, COLORS.bridgeCasing, deckWidth + 2 * CASING_WIDTH);
-    const deck = drawStroke(pathData, COLORS.street, deckWidth);
-    const track = style.dashes && style.casing ? drawStroke(pathData, style.casing, casedWidth) : '';
-    return { casings: parapets, fills: deck + track + fills };
-  });
+  const drawPath = isBridge ? drawBridge : drawGroundLine;
+  return [...pathDataByWidth].map(([width, pathData]) => drawPath(pathData, style, width));
 }
 
 /** Returns the SVG of all areas and lines. `extent` is the area that the data covers. */
@@ -105,8 +118,18 @@ export function drawFeatures(features: MapFeatures<Point>, canvas: Canvas, exten
     drawAreaKinds('building', 'landmarkBuilding'),
     drawLineKinds('path'),
     drawLineKinds('lane', 'street', 'mainRoad'),
-    drawLineKinds('tram', 'railway'),
-    drawBridgeKinds('stream', 'river', 'pier', 'path', 'lane', 'street', 'mainRoad', 'tram', 'railway'),
+    drawLineKinds('minorRailway', 'railway'),
+    drawBridgeKinds(
+      'stream',
+      'river',
+      'pier',
+      'path',
+      'lane',
+      'street',
+      'mainRoad',
+      'minorRailway',
+      'railway',
+    ),
   ];
   return layersFromBottom.map(combineLayers).join('');
 }

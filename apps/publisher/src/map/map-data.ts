@@ -16,7 +16,16 @@ export type AreaKind =
   | 'site';
 
 export type LineKind =
-  'coastline' | 'river' | 'stream' | 'pier' | 'path' | 'lane' | 'street' | 'mainRoad' | 'tram' | 'railway';
+  | 'coastline'
+  | 'river'
+  | 'stream'
+  | 'pier'
+  | 'path'
+  | 'lane'
+  | 'street'
+  | 'mainRoad'
+  | 'minorRailway'
+  | 'railway';
 
 export type PointKind = 'town' | 'district' | 'bay' | 'station' | 'peak' | 'landmark';
 

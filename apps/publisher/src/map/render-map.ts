@@ -58,6 +58,6 @@ export async function renderMap(options: RenderMapOptions): Promise<Buffer> {
   // `unlimited` lifts the XML parser's limit of 10 MB, which the path data of a city exceeds.
   return sharp(Buffer.from(svg), { unlimited: true })
     .removeAlpha()
-    .png({ palette: true, dither: 0, effort: 3 })
+    .png({ palette: true, dither: 0, effort: 4 })
     .toBuffer();
 }

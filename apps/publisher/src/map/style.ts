@@ -14,10 +14,10 @@ export const COLORS = {
   parkInk: '#38592F',
   landmarkInk: '#5E4630',
   street: '#FFFFFF',
-  casing: '#CDC1A8',
+  casing: '#BCAE92',
   bridgeCasing: '#6F777C',
   path: '#8E8168',
-  railway: '#8A9196',
+  railway: '#A0A5A7',
 };
 
 export interface AreaStyle {
@@ -57,14 +57,14 @@ export type StrokedLineKind = Exclude<LineKind, 'coastline'>;
 
 export const LINE_STYLES: Record<StrokedLineKind, LineStyle> = {
   stream: { color: COLORS.shore, width: 1.6, maxMetresPerUnit: 12 },
-  river: { color: COLORS.water, width: 6, casing: COLORS.shore },
+  river: { color: COLORS.water, width: 7, casing: COLORS.shore },
   pier: { color: COLORS.ground, width: 3.5, casing: COLORS.shore },
   path: { color: COLORS.path, width: 1, dashes: [3, 2], maxMetresPerUnit: 12 },
   lane: { color: COLORS.street, width: 2.4, casing: COLORS.casing, maxMetresPerUnit: 8 },
-  street: { color: COLORS.street, width: 4.8, casing: COLORS.casing },
-  mainRoad: { color: '#FFF6D8', width: 8, casing: '#CDB683' },
-  tram: { color: '#B9BCBB', width: 0.5, maxMetresPerUnit: 5 },
-  railway: { color: COLORS.halo, width: 1.1, casing: COLORS.railway, dashes: [6, 6] },
+  street: { color: COLORS.street, width: 4.2, casing: COLORS.casing },
+  mainRoad: { color: '#FFF6D8', width: 7.5, casing: '#BFA56E' },
+  minorRailway: { color: '#B9BCBB', width: 0.5, maxMetresPerUnit: 5 },
+  railway: { color: COLORS.halo, width: 0.7, casing: COLORS.railway, dashes: [8, 8] },
 };
 
 export type FontName = 'sans' | 'sansBold' | 'sansItalic' | 'serif';

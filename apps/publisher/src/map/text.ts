@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { openSync, type Font, type Glyph } from 'fontkit';
+import { create as createFont, type Font, type Glyph } from 'fontkit';
 import type { Point } from './plane-geometry';
 import { COLORS, type FontName, type TextStyle } from './style';
 
@@ -31,8 +32,10 @@ export interface PlacedGlyph {
 const fontCache = new Map<FontName, Font>();
 
 function loadFont(name: FontName): Font {
-  const font =
-    fontCache.get(name) ?? (openSync(createRequire(import.meta.url).resolve(FONT_FILES[name])) as Font);
+  const cachedFont = fontCache.get(name);
+  if (cachedFont) return cachedFont;
+  const filePath = createRequire(import.meta.url).resolve(FONT_FILES[name]);
+  const font = createFont(readFileSync(filePath)) as Font;
   fontCache.set(name, font);
   return font;
 }
