@@ -1,0 +1,4 @@
+import type { downloads as english } from '../en/downloads';
+import type { Translations } from '../message-types';
+
+export const downloads: Translations<typeof english> = {};
