@@ -7,7 +7,7 @@ export const MAX_FILE_BYTES = {
   image: 50 * BYTES_PER_MB,
   audio: 500 * BYTES_PER_MB,
   route: 50 * BYTES_PER_MB,
-  mapData: 500 * BYTES_PER_MB,
+  mapData: 250 * BYTES_PER_MB,
 } as const;
 export type FileType = keyof typeof MAX_FILE_BYTES;
 

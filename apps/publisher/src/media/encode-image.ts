@@ -1,0 +1,85 @@
+import sharp, { type Sharp } from 'sharp';
+import { decodeImage } from './decode-image';
+
+const PICTURE_SIZE_PX = 1600;
+const PICTURE_QUALITY = 78;
+const MAP_SIZE_PX = 4096;
+const MAP_QUALITY = 85;
+export const FRAME_SIZE_PX = { width: 1080, height: 1350 };
+
+/** Leaves a point page, which shows a thumbnail, under 100 KB. */
+export const MAX_THUMBNAIL_BYTES = 45_000;
+const MAX_THUMBNAIL_HEIGHT_RATIO = 1.5;
+
+/** Tried in order until the output fits in MAX_THUMBNAIL_BYTES. */
+const THUMBNAIL_SETTINGS = [
+  { width: 640, quality: 74 },
+  { width: 640, quality: 55 },
+  { width: 640, quality: 40 },
+  { width: 520, quality: 40 },
+  { width: 400, quality: 35 },
+];
+const SMALLEST_THUMBNAIL_SETTING = { width: 280, quality: 25 };
+
+/** Resizes to fit a square and replaces transparency with white. Only a vector image is enlarged. */
+function resizeImage(bytes: Buffer, format: string, sizePx: number): Sharp {
+  return decodeImage(bytes)
+    .resize(sizePx, sizePx, { fit: 'inside', withoutEnlargement: format !== 'svg' })
+    .flatten({ background: 'white' });
+}
+
+function encodeJpeg(image: Sharp, format: string, quality: number): Promise<Buffer> {
+  // Chroma subsampling blurs the edges between a drawing's flat colours.
+  const chromaSubsampling = format === 'svg' ? '4:4:4' : '4:2:0';
+  return image.jpeg({ quality, chromaSubsampling, mozjpeg: true }).toBuffer();
+}
+
+async function encodeThumbnail(image: Sharp, format: string): Promise<Buffer> {
+  function encodeWithSetting({ width, quality }: typeof SMALLEST_THUMBNAIL_SETTING): Promise<Buffer> {
+    const height = width * MAX_THUMBNAIL_HEIGHT_RATIO;
+    return encodeJpeg(
+      image.clone().resize(width, height, { fit: 'inside', withoutEnlargement: true }),
+      format,
+      quality,
+    );
+  }
+  for (const setting of THUMBNAIL_SETTINGS) {
+    const thumbnail = await encodeWithSetting(setting);
+    if (thumbnail.length <= MAX_THUMBNAIL_BYTES) return thumbnail;
+  }
+  return encodeWithSetting(SMALLEST_THUMBNAIL_SETTING);
+}
+
+/** Returns a phone-sized JPEG and its thumbnail. `format` is the source's, as `inspectImage` reports it. */
+export async function encodePicture(
+  bytes: Buffer,
+  format: string,
+): Promise<{ picture: Buffer; thumbnail: Buffer }> {
+  const { data, info } = await resizeImage(bytes, format, PICTURE_SIZE_PX)
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const image = sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+  return {
+    picture: await encodeJpeg(image.clone(), format, PICTURE_QUALITY),
+    thumbnail: await encodeThumbnail(image, format),
+  };
+}
+
+/** A drawn map stays lossless. A scanned or photographed one would be several times larger as PNG. */
+export function getMapExtension(format: string): 'png' | 'jpg' {
+  return format === 'jpeg' || format === 'webp' ? 'jpg' : 'png';
+}
+
+export function encodeMapImage(bytes: Buffer, format: string): Promise<Buffer> {
+  const image = resizeImage(bytes, format, MAP_SIZE_PX);
+  return getMapExtension(format) === 'jpg'
+    ? encodeJpeg(image, format, MAP_QUALITY)
+    : image.png({ palette: true, effort: 1 }).toBuffer();
+}
+
+export function encodeFrame(bytes: Buffer): Promise<Buffer> {
+  return decodeImage(bytes)
+    .resize({ ...FRAME_SIZE_PX, fit: 'fill' })
+    .png()
+    .toBuffer();
+}

@@ -1,0 +1,97 @@
+import { createReadStream } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import type { AssetInfo } from '@trails/content';
+import { createTaskQueue, type ProgressListener, type TaskQueue } from '../cli/task-queue';
+import { UserError } from '../cli/user-error';
+import { MAP_STYLE_VERSION, renderMap, type RenderMapOptions } from '../map';
+import { encodeFrame, encodeMapImage, encodePicture } from '../media/encode-image';
+import { calculateFileSha256, calculateSha256 } from '../media/hash';
+import type { AudioProperties } from '../media/inspect-audio';
+import type { ImageProperties } from '../media/inspect-image';
+import { convertWavToMp3 } from '../media/mp3';
+import { hasObject, storeObject } from '../site/object-store';
+import type { BuildCache } from '../source/build-cache';
+import type { SourceFile, SourceMapData } from '../source/model';
+
+const RECORDING_BITRATE_KBPS = 64;
+
+/** Outputs are cached under the hash that was checked, so they must come from those same bytes. */
+function verifyUnchanged(file: SourceFile, currentSha256: string): void {
+  if (currentSha256 === file.sha256) return;
+  throw new UserError(`${file.absolutePath} changed while it was being published.`, {
+    fix: 'Publish again.',
+  });
+}
+
+async function readSourceFile(file: SourceFile): Promise<Buffer> {
+  const bytes = await readFile(file.absolutePath);
+  verifyUnchanged(file, calculateSha256(bytes));
+  return bytes;
+}
+
+async function encodeAudio(file: SourceFile<AudioProperties>): Promise<Buffer> {
+  if (file.properties.format !== 'wav') return readSourceFile(file);
+  const mp3 = await convertWavToMp3(createReadStream(file.absolutePath), RECORDING_BITRATE_KBPS);
+  verifyUnchanged(file, await calculateFileSha256(file.absolutePath));
+  return mp3;
+}
+
+/** Converts source files to published files in the object store. A cached result is not computed again. */
+export class AssetBuilder {
+  private readonly queue: TaskQueue;
+
+  constructor(
+    private readonly siteDirectory: string,
+    private readonly cache: BuildCache,
+    onProgress: ProgressListener | undefined,
+  ) {
+    this.queue = createTaskQueue('Preparing pictures, audio and maps', onProgress);
+  }
+
+  buildPicture(file: SourceFile<ImageProperties>): Promise<{ picture: AssetInfo; thumbnail: AssetInfo }> {
+    const encodeAndStore = async () => {
+      const { picture, thumbnail } = await encodePicture(await readSourceFile(file), file.properties.format);
+      return {
+        picture: await storeObject(this.siteDirectory, picture),
+        thumbnail: await storeObject(this.siteDirectory, thumbnail),
+      };
+    };
+    return this.cache.getOrCompute(
+      ['picture', file.sha256],
+      () => this.queue.run(encodeAndStore),
+      (outputs) => Object.values(outputs).every((info) => hasObject(this.siteDirectory, info)),
+    );
+  }
+
+  buildAudio(file: SourceFile<AudioProperties>): Promise<AssetInfo> {
+    return this.buildObject(['audio', file.sha256], () => encodeAudio(file));
+  }
+
+  buildFrame(file: SourceFile<ImageProperties>): Promise<AssetInfo> {
+    return this.buildObject(['frame', file.sha256], async () => encodeFrame(await readSourceFile(file)));
+  }
+
+  buildMapImage(file: SourceFile<ImageProperties>): Promise<AssetInfo> {
+    return this.buildObject(['map-image', file.sha256], async () =>
+      encodeMapImage(await readSourceFile(file), file.properties.format),
+    );
+  }
+
+  buildRenderedMap(
+    source: SourceMapData | null,
+    layout: Pick<RenderMapOptions, 'bounds' | 'routes' | 'pins'>,
+  ): Promise<AssetInfo> {
+    const credit = [...new Set(Object.values(source?.credit ?? {}))].join(' / ') || undefined;
+    return this.buildObject(['map', MAP_STYLE_VERSION, source?.sha256, layout, credit], async () =>
+      renderMap({ mapData: source && (await source.read()), ...layout, credit }),
+    );
+  }
+
+  private buildObject(keyParts: unknown[], encode: () => Promise<Buffer>): Promise<AssetInfo> {
+    return this.cache.getOrCompute(
+      keyParts,
+      () => this.queue.run(async () => storeObject(this.siteDirectory, await encode())),
+      (info) => hasObject(this.siteDirectory, info),
+    );
+  }
+}
