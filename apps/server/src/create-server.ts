@@ -6,6 +6,7 @@ import { registerCollectorRoutes } from './collector/routes';
 import { registerHealthRoutes } from './health';
 import { handleError, RequestLogController, serializeRequest } from './http/logging';
 import { registerSecurityHeaders } from './http/security-headers';
+import { registerPointPageRoutes } from './pages/routes';
 import { createLiveSiteGetter } from './site/live-site';
 import { registerSiteRoutes } from './site/routes';
 import { registerWebAppRoutes } from './web-app/routes';
@@ -53,6 +54,7 @@ export async function createServer({
   await registerSecurityHeaders(server);
   registerHealthRoutes(server, { getLiveSite, usageStore });
   registerSiteRoutes(server, { getLiveSite, siteDirectory });
+  registerPointPageRoutes(server, { getLiveSite });
   registerCollectorRoutes(server, { getLiveSite, usageStore, eventsPerMinute });
   if (webDirectory !== undefined) registerWebAppRoutes(server, { getLiveSite, webDirectory });
   scheduleHashCleanup(server, usageStore);

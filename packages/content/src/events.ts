@@ -20,7 +20,11 @@ export interface EventProperties {
 export type EventName = keyof EventProperties;
 
 function createEventSchema<Name extends EventName, Shape extends z.core.$ZodShape>(name: Name, shape: Shape) {
-  const commonProperties = z.object({ language: z.optional(languageSchema), trailId: z.optional(idSchema) });
+  // Strict, so that a client that adds a property, such as a coordinate, is told so.
+  const commonProperties = z.strictObject({
+    language: z.optional(languageSchema),
+    trailId: z.optional(idSchema),
+  });
   return z.object({
     id: z.uuid(),
     event: z.literal(name),

@@ -1,10 +1,8 @@
 import type { UsageEvent } from '@trails/content';
-import { getUtcDay } from '@trails/usage';
+import { getUtcDay, OVERFLOW_ID } from '@trails/usage';
 import type { Site } from '../site/live-site';
 
 export const MAX_UNLISTED_IDS_PER_DAY = 200;
-/** Cannot equal a published id, which has no parentheses. */
-export const OVERFLOW_ID = '(other)';
 
 function isListed({ event, properties }: UsageEvent, site: Site | undefined): boolean {
   const { trailId } = properties;
