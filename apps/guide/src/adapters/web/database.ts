@@ -9,10 +9,17 @@ export function createDatabaseGetter(name: string, storeNames: string[]): () => 
 
   async function openDatabase(): Promise<IDBPDatabase> {
     try {
-      return await openDB(name, 1, {
-        upgrade: (database) => storeNames.forEach((storeName) => database.createObjectStore(storeName)),
+      const database = await openDB(name, 1, {
+        upgrade: (emptyDatabase) =>
+          storeNames.forEach((storeName) => emptyDatabase.createObjectStore(storeName)),
         terminated: () => (connection = undefined),
+        // Another tab is upgrading or deleting the database, and waits until this connection closes.
+        blocking() {
+          database.close();
+          connection = undefined;
+        },
       });
+      return database;
     } catch (error) {
       connection = undefined;
       throw error;

@@ -1,0 +1,44 @@
+import { HttpStatusError } from '../../ports/content';
+import type { Downloader, TransferRequest } from '../../ports/downloader';
+import { deleteBlob, getAssetDatabase, readBlob, STAGED_STORE_NAME, writeBlob } from './asset-database';
+import { createWebDownloadLock } from './download-lock';
+
+const HTTP_PARTIAL_CONTENT = 206;
+const HTTP_RANGE_NOT_SATISFIABLE = 416;
+
+/** More than a browser's six HTTP/1.1 connections, so that none idles while a file is being verified. */
+const MAX_PARALLEL_TRANSFERS = 12;
+
+async function transferFile({ url, fileName, signal, onProgress }: TransferRequest): Promise<void> {
+  const stagedBlob = await readBlob(STAGED_STORE_NAME, fileName);
+  const headers = stagedBlob && { Range: `bytes=${stagedBlob.size}-` };
+  const response = await fetch(url, { headers, signal, cache: 'no-store', priority: 'low' });
+  if (response.status === HTTP_RANGE_NOT_SATISFIABLE) await deleteBlob(STAGED_STORE_NAME, fileName);
+  if (!response.ok || !response.body) throw new HttpStatusError(url, response.status);
+
+  const isResumed = stagedBlob !== undefined && response.status === HTTP_PARTIAL_CONTENT;
+  const parts: BlobPart[] = isResumed ? [await stagedBlob.arrayBuffer()] : [];
+  let receivedBytes = isResumed ? stagedBlob.size : 0;
+  const reader = response.body.getReader();
+  try {
+    for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+      parts.push(chunk.value);
+      receivedBytes += chunk.value.length;
+      onProgress(receivedBytes);
+    }
+  } finally {
+    // An interrupted body is staged too, so that the next transfer resumes from its end.
+    const type = response.headers.get('Content-Type') ?? '';
+    await writeBlob(STAGED_STORE_NAME, fileName, new Blob(parts, { type }));
+  }
+}
+
+export function createWebDownloader(): Downloader {
+  return {
+    maxParallelTransfers: MAX_PARALLEL_TRANSFERS,
+    lock: createWebDownloadLock(),
+    transferFile,
+    listTransfers: async () => (await (await getAssetDatabase()).getAllKeys(STAGED_STORE_NAME)).map(String),
+    discardTransfer: (fileName) => deleteBlob(STAGED_STORE_NAME, fileName),
+  };
+}

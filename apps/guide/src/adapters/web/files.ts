@@ -1,0 +1,87 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { LEADING_BYTE_COUNT, type Files } from '../../ports/files';
+import {
+  ASSET_DATABASE_NAME,
+  deleteBlob,
+  getAssetDatabase,
+  readBlob,
+  STAGED_STORE_NAME,
+  VERIFIED_STORE_NAME,
+  writeBlob,
+} from './asset-database';
+
+type FileChange = [fileName: string, bytes: number | null];
+
+/**
+ * Keeps files in IndexedDB and serves them as `blob:` URLs, which are seekable without a service worker.
+ * It also works on a plain-HTTP LAN address, which has no `crypto.subtle` or `navigator.storage`.
+ */
+export function createWebFiles(): Files {
+  const channel = new BroadcastChannel(ASSET_DATABASE_NAME);
+  const objectUrls = new Map<string, string>();
+
+  function revokeObjectUrl(fileName: string): void {
+    const objectUrl = objectUrls.get(fileName);
+    if (objectUrl !== undefined) URL.revokeObjectURL(objectUrl);
+    objectUrls.delete(fileName);
+  }
+
+  function publishChange(...change: FileChange): void {
+    revokeObjectUrl(change[0]);
+    channel.postMessage(change);
+  }
+
+  function subscribe(listener: (...change: FileChange) => void): () => void {
+    const handleMessage = (event: MessageEvent<FileChange>) => listener(...event.data);
+    channel.addEventListener('message', handleMessage);
+    return () => channel.removeEventListener('message', handleMessage);
+  }
+
+  subscribe(revokeObjectUrl);
+
+  return {
+    subscribe,
+
+    async listFiles() {
+      const { store } = (await getAssetDatabase()).transaction(VERIFIED_STORE_NAME);
+      const [fileNames, blobs] = await Promise.all([store.getAllKeys(), store.getAll()]);
+      return new Map(blobs.map((blob: Blob, index) => [String(fileNames[index]), blob.size]));
+    },
+
+    async getFileUri(fileName) {
+      const blob = await readBlob(VERIFIED_STORE_NAME, fileName);
+      if (!blob) return undefined;
+      if (!objectUrls.has(fileName)) objectUrls.set(fileName, URL.createObjectURL(blob));
+      return objectUrls.get(fileName);
+    },
+
+    async deleteFile(fileName) {
+      await deleteBlob(VERIFIED_STORE_NAME, fileName);
+      publishChange(fileName, null);
+    },
+
+    async openStagedFile(fileName) {
+      const blob = await readBlob(STAGED_STORE_NAME, fileName);
+      if (!blob) return undefined;
+      const data = new Uint8Array(await blob.arrayBuffer());
+      return {
+        bytes: data.length,
+        sha256: bytesToHex(sha256(data)),
+        leadingBytes: data.subarray(0, LEADING_BYTE_COUNT),
+        async commit() {
+          await writeBlob(VERIFIED_STORE_NAME, fileName, new Blob([data], { type: blob.type }));
+          publishChange(fileName, data.length);
+          await deleteBlob(STAGED_STORE_NAME, fileName);
+        },
+      };
+    },
+
+    async getFreeBytes() {
+      const { quota, usage = 0 } = (await navigator.storage?.estimate?.()) ?? {};
+      return quota === undefined ? null : quota - usage;
+    },
+
+    requestPersistence: () => void navigator.storage?.persist().catch(console.warn),
+  };
+}
