@@ -1,15 +1,12 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { createPostgresUsageStore } from '@trails/usage';
-import closeWithGrace from 'close-with-grace';
 import { createServer } from './create-server';
 import { parseSettings, SettingsError, type Settings } from './settings';
+import { drainServer, waitForShutdownSignal } from './shutdown';
 
-/** How long requests in flight get to finish at shutdown. The app resumes a download that is cut. */
-const DRAIN_TIMEOUT_MS = 8_000;
-const SHUTDOWN_TIMEOUT_MS = 20_000;
-
-async function startServer(settings: Settings): Promise<void> {
+async function runServer(settings: Settings): Promise<void> {
+  const shutdownSignal = waitForShutdownSignal();
   const usageStore = createPostgresUsageStore(settings.DATABASE_URL);
   const server = await createServer({
     siteDirectory: settings.SITE_DIR,
@@ -27,21 +24,19 @@ async function startServer(settings: Settings): Promise<void> {
     server.log.warn({ directory: settings.WEB_DIR }, 'WEB_DIR has no index.html; run `npm run build`');
   }
 
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log }, async ({ err, signal }) => {
-    if (err) server.log.fatal({ err }, 'Shutting down after an error');
-    else server.log.info({ signal }, 'Shutting down');
-    setTimeout(() => server.server.closeAllConnections(), DRAIN_TIMEOUT_MS);
-    await server.close();
-    await usageStore.close();
+  await server.listen({ port: settings.PORT, host: settings.HOST }).catch((cause: Error) => {
+    throw new SettingsError(`HOST and PORT must be a free local address: ${cause.message}`, { cause });
   });
 
-  await server.listen({ port: settings.PORT, host: settings.HOST });
+  server.log.info({ signal: await shutdownSignal }, 'Shutting down');
+  await drainServer(server);
+  await usageStore.close();
 }
 
 try {
-  await startServer(parseSettings(process.env));
+  await runServer(parseSettings(process.env));
 } catch (error) {
   if (!(error instanceof SettingsError)) throw error;
   console.error(`The server cannot start:\n${error.message}`);
-  process.exitCode = 1;
+  process.exit(1);
 }

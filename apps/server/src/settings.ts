@@ -1,7 +1,6 @@
 import { statSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import ipaddr from 'ipaddr.js';
 import * as z from 'zod';
 import { DEFAULT_EVENTS_PER_MINUTE } from './collector/rate-limit';
 
@@ -16,11 +15,8 @@ function isDirectory(directory: string): boolean {
 }
 
 function isProxyRange(range: string): boolean {
-  return (
-    NAMED_PROXY_RANGES.includes(range) ||
-    ipaddr.isValid(range) ||
-    (ipaddr.isValidCIDR(range) && !range.endsWith('/0'))
-  );
+  const rangeSchema = z.union([z.enum(NAMED_PROXY_RANGES), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+  return rangeSchema.safeParse(range).success && !range.endsWith('/0');
 }
 
 const directorySchema = z.string().transform((directory) => path.resolve(directory));
