@@ -1,8 +1,8 @@
 import { readFile, stat } from 'node:fs/promises';
 import { unzipSync, type Unzipped } from 'fflate';
 import { UserError } from '../../cli/user-error';
+import { BYTES_PER_MB } from '../../source/limits';
 
-const BYTES_PER_MB = 1_000_000;
 export const MAX_INPUT_MB = 100;
 export const MAX_ARCHIVE_ENTRY_COUNT = 5_000;
 

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import type { GeoJsonProperties, Geometry, Position as Coordinates } from 'geojson';
 import { UserError } from '../../cli/user-error';
-import { addErrorLocation } from '../add-error-location';
+import { addErrorLocation } from '../problems';
 import { convertNationalGrid, createPosition } from '../values/position';
 import { readGeoJsonFile, type GeoJsonContent } from './geojson';
 import { readGpxFile } from './gpx';
@@ -88,7 +88,9 @@ export async function readMapFile(filePath: string): Promise<SourceContent> {
   const content: SourceContent = { filePath, kind: 'map', lines: [], records: [], notes: [] };
   for (const [index, { geometry, properties }] of features.entries()) {
     const cellsByHeading = flattenProperties(properties);
-    const name = (cellsByHeading.get('name') ?? cellsByHeading.get('Name'))?.trim() || undefined;
+    const name =
+      (cellsByHeading.get('name') ?? cellsByHeading.get('Name'))?.replace(/\p{Cc}/gu, ' ').trim() ||
+      undefined;
     const location = `${filePath}, ${name ? `"${name}"` : `item ${index + 1}`}`;
     const unsupportedNote = UNSUPPORTED_KML_NOTES.get(properties?.['@geometry-type']);
     if (unsupportedNote) {

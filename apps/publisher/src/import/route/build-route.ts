@@ -2,6 +2,7 @@ import type { Position } from '@trails/content';
 import { calculateDistanceM, calculatePathLengthM } from '@trails/walk';
 import { UserError } from '../../cli/user-error';
 import type { SourceLine } from '../formats/source-content';
+import { formatDistance } from '../values/format-distance';
 import { arrangeSegments, findGaps, type Segment } from './arrange-segments';
 
 export const DEFAULT_MAX_GAP_M = 100;
@@ -23,10 +24,6 @@ interface NumberedLine extends SourceLine {
   number: number;
   label: string;
   lengthM: number;
-}
-
-export function formatDistance(distanceM: number): string {
-  return distanceM < 1000 ? `${Math.round(distanceM)} m` : `${(distanceM / 1000).toFixed(1)} km`;
 }
 
 function numberLine(line: SourceLine, index: number): NumberedLine {

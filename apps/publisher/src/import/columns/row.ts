@@ -1,0 +1,35 @@
+import { UserError } from '../../cli/user-error';
+import type { SourceRecord } from '../formats/source-content';
+import { assertUndamagedText } from '../values/text';
+import type { ColumnKey, ColumnMap } from './map-columns';
+
+const BLANK_PATTERN = /^([Nn]\/[Aa]|NULL|[-–—])$/;
+const FORMULA_ERROR_PATTERN = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!)$/;
+
+/** Gives access to a record's cells by column. A missing or blank cell is an empty string. */
+export interface Row {
+  getCell(key: ColumnKey): string;
+  getCells(key: ColumnKey): string[];
+}
+
+function cleanCell(cell: string, heading: string | undefined): string {
+  const text = cell
+    .replace(/[\u200B\u200E\u200F\uFEFF]/g, '')
+    .normalize('NFC')
+    .trim();
+  if (FORMULA_ERROR_PATTERN.test(text)) throw new UserError(`"${heading}" holds the formula error ${text}.`);
+  assertUndamagedText(text);
+  return BLANK_PATTERN.test(text) ? '' : text;
+}
+
+export function createRow({ headings, cells }: SourceRecord, columns: ColumnMap): Row {
+  if (cells.slice(headings.length).some((cell) => cell.trim())) {
+    throw new UserError(
+      `the row has ${cells.length} cells but there are ${headings.length} headings. ` +
+        'Put quotation marks around any cell that holds a comma or a semicolon.',
+    );
+  }
+  const getCells = (key: ColumnKey) =>
+    (columns.get(key) ?? []).map((index) => cleanCell(cells[index] ?? '', headings[index]));
+  return { getCells, getCell: (key) => getCells(key)[0] ?? '' };
+}

@@ -1,0 +1,39 @@
+import * as z from 'zod/mini';
+import { calculateSha256 } from '../../media/hash';
+import { listFields, type ImportedPoint } from '../point-values';
+
+const sourceHistorySchema = z.object({
+  /** The point's index in the source. */
+  index: z.int(),
+  /** By field name, and `reference` for the ID column. */
+  hashes: z.record(z.string(), z.string()),
+});
+
+const pointHistorySchema = z.object({
+  map: z.optional(sourceHistorySchema),
+  sheet: z.optional(sourceHistorySchema),
+});
+
+/**
+ * The content of `last-import.json`: a hash of each value as map files and sheets last gave it. It tells a
+ * changed cell, which is applied, from an edit in the content directory, which is kept.
+ */
+export const importHistorySchema = z.object({
+  formatVersion: z.literal(1),
+  routeHash: z.optional(z.string()),
+  points: z.array(z.extend(pointHistorySchema, { id: z.string() })),
+});
+
+export type ImportHistory = z.output<typeof importHistorySchema>;
+export type PointHistory = z.output<typeof pointHistorySchema>;
+
+const HASH_LENGTH = 16;
+
+export function hashValue(value: unknown): string {
+  return calculateSha256(JSON.stringify(value)).slice(0, HASH_LENGTH);
+}
+
+export function hashCells({ values, reference }: ImportedPoint): Record<string, string> {
+  const hashes = Object.fromEntries(listFields(values).map((field) => [field, hashValue(values[field])]));
+  return reference ? { ...hashes, reference: hashValue(reference) } : hashes;
+}
