@@ -1,0 +1,3 @@
+export function scheduleServiceWorkerRegistration(): void {
+  // A phone build contains its own code, so it needs no service worker.
+}

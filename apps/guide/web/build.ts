@@ -1,0 +1,38 @@
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { compressFiles } from './compress-files';
+import { writeServiceWorker } from './write-service-worker';
+
+const PROJECT_DIRECTORY = path.dirname(__dirname);
+
+function exportWebApp(outputDirectory: string, hasSourceMaps: boolean): void {
+  const exportArguments = ['export', '--platform', 'web', '--output-dir', outputDirectory];
+  if (hasSourceMaps) exportArguments.push('--source-maps');
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...exportArguments], {
+    cwd: PROJECT_DIRECTORY,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: 'inherit',
+  });
+}
+
+async function buildWebApp(): Promise<void> {
+  const { values } = parseArgs({
+    options: {
+      'output-dir': { type: 'string', default: path.join(PROJECT_DIRECTORY, 'dist') },
+      'source-maps': { type: 'boolean', default: false },
+    },
+  });
+  // npm runs a workspace's script in that workspace, and sets INIT_CWD to the caller's directory.
+  const outputDirectory = path.resolve(process.env.INIT_CWD ?? '', values['output-dir']);
+
+  exportWebApp(outputDirectory, values['source-maps']);
+  await writeServiceWorker(outputDirectory);
+  await compressFiles(outputDirectory);
+  console.log(`Built the web app in ${outputDirectory}`);
+}
+
+buildWebApp().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
