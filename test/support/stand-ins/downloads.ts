@@ -28,7 +28,7 @@ async function waitForResponseEnd({ ending }: ServerResponse, signal: AbortSigna
   if (ending !== 'complete') throw new TypeError('The response ended early');
 }
 
-function createMemoryContent(server: SimulatedServer): Content {
+export function createMemoryContent(server: SimulatedServer): Content {
   return {
     getAssetUrl: (scope, path) => getAssetUrl(SERVER_URL, scope, path),
 

@@ -10,7 +10,8 @@ export function createHttpContent(serverUrl: string): Content {
 
     async fetchManifest(etag, signal) {
       const url = `${serverUrl}/manifest.json`;
-      const headers = etag === null ? undefined : { 'If-None-Match': etag };
+      // Expo's `fetch` ignores `cache`, and without Cache-Control iOS could answer from its own cache.
+      const headers = { 'Cache-Control': 'no-cache', ...(etag !== null && { 'If-None-Match': etag }) };
       const response = await fetch(url, { headers, signal, cache: 'no-store' });
       if (response.status === HTTP_NOT_MODIFIED) return null;
       if (!response.ok) throw new HttpStatusError(url, response.status);
