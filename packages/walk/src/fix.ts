@@ -1,4 +1,5 @@
 import type { Position } from '@trails/content';
+import * as z from 'zod/mini';
 
 export const MAX_ACCURACY_M = 50;
 
@@ -10,7 +11,19 @@ export interface Fix extends Position {
   acc: number;
 }
 
-/** True if `fix` can trigger a point or extend the track. Platforms report 0 or -1 for unknown accuracy. */
-export function isAccurateFix({ acc }: Fix): boolean {
-  return Number.isFinite(acc) && acc > 0 && acc <= MAX_ACCURACY_M;
+/** A stored fix. Only fixes with a known accuracy are stored. */
+export const fixSchema = z.object({ lat: z.number(), lng: z.number(), t: z.number(), acc: z.number() });
+
+/** Platforms report an unknown accuracy as null, 0 or -1. */
+export function hasKnownAccuracy({ acc }: Fix): boolean {
+  return Number.isFinite(acc) && acc > 0;
+}
+
+/** True if `fix` can trigger a point or extend the track. */
+export function isAccurateFix(fix: Fix): boolean {
+  return hasKnownAccuracy(fix) && fix.acc <= MAX_ACCURACY_M;
+}
+
+export function isValidFix({ lat, lng, t }: Fix): boolean {
+  return [lat, lng, t].every(Number.isFinite) && Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
 }

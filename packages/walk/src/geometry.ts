@@ -10,6 +10,8 @@ export interface Offset {
   northM: number;
 }
 
+export const ZERO_OFFSET: Offset = { eastM: 0, northM: 0 };
+
 /** Returns the great-circle distance, by the haversine formula. */
 export function calculateDistanceM(a: Position, b: Position): number {
   const latitudeTerm = Math.sin(((b.lat - a.lat) * RADIANS_PER_DEGREE) / 2) ** 2;
@@ -53,4 +55,21 @@ export function interpolatePosition(start: Position, end: Position, fraction: nu
     lat: start.lat + (end.lat - start.lat) * fraction,
     lng: start.lng + (end.lng - start.lng) * fraction,
   };
+}
+
+/** Returns how far along the segment, from 0 at `start` to 1 at `end`, it is nearest to `point`. */
+export function calculateSegmentFraction(point: Offset, start: Offset, end: Offset): number {
+  const eastM = end.eastM - start.eastM;
+  const northM = end.northM - start.northM;
+  const squaredLength = eastM * eastM + northM * northM;
+  if (squaredLength === 0) return 0;
+  const dotProduct = (point.eastM - start.eastM) * eastM + (point.northM - start.northM) * northM;
+  return Math.min(1, Math.max(0, dotProduct / squaredLength));
+}
+
+export function calculateSegmentDistanceM(point: Offset, start: Offset, end: Offset): number {
+  const fraction = calculateSegmentFraction(point, start, end);
+  const eastM = point.eastM - start.eastM - fraction * (end.eastM - start.eastM);
+  const northM = point.northM - start.northM - fraction * (end.northM - start.northM);
+  return Math.sqrt(eastM * eastM + northM * northM);
 }

@@ -1,5 +1,11 @@
 import type { Position, Trail } from '@trails/content';
-import { calculateDistanceM, calculateOffset, interpolatePosition } from './geometry';
+import {
+  calculateDistanceM,
+  calculateOffset,
+  calculateSegmentFraction,
+  interpolatePosition,
+  ZERO_OFFSET,
+} from './geometry';
 
 export const WALKING_SPEED_KMH = 4;
 const ESTIMATE_STEP_MINUTES = 5;
@@ -22,25 +28,18 @@ export function getRoutePositions(trail: Pick<Trail, 'route'>): Position[] {
   return trail.route.map(([lat, lng]) => ({ lat, lng }));
 }
 
-/** Returns the position on the segment from `start` to `end` that is nearest to `position`. */
-export function projectOntoSegment(position: Position, start: Position, end: Position): Position {
-  const startOffset = calculateOffset(position, start);
-  const endOffset = calculateOffset(position, end);
-  const eastM = endOffset.eastM - startOffset.eastM;
-  const northM = endOffset.northM - startOffset.northM;
-  const squaredLength = eastM ** 2 + northM ** 2;
-  if (squaredLength === 0) return start;
-  const fraction = -(startOffset.eastM * eastM + startOffset.northM * northM) / squaredLength;
-  return interpolatePosition(start, end, Math.min(1, Math.max(0, fraction)));
-}
-
 /** Finds the position on `route` that is nearest to `position`. An empty route is infinitely distant. */
 export function projectOntoRoute(position: Position, route: readonly Position[]): RouteProjection {
   let nearest = { distanceM: Infinity, alongM: 0 };
   let startAlongM = 0;
   route.forEach((end, index) => {
     const start = route[index - 1] ?? end;
-    const projected = projectOntoSegment(position, start, end);
+    const fraction = calculateSegmentFraction(
+      ZERO_OFFSET,
+      calculateOffset(position, start),
+      calculateOffset(position, end),
+    );
+    const projected = interpolatePosition(start, end, fraction);
     const distanceM = calculateDistanceM(position, projected);
     if (distanceM < nearest.distanceM) {
       nearest = { distanceM, alongM: startAlongM + calculateDistanceM(start, projected) };
