@@ -35,7 +35,9 @@ export function ChoiceGroup<Value>({ label, choices, value, onChange }: ChoiceGr
             aria-checked={isSelected}
             aria-label={choice.accessibleName}
             disabled={choice.isDisabled}
-            onPress={() => onChange(choice.value)}
+            onPress={() => {
+              if (!isSelected) onChange(choice.value);
+            }}
             {...(choice.language && getLanguageProps(choice.language))}
             style={[
               styles.chip,

@@ -6,6 +6,7 @@ import { SPACING } from './theme';
 
 interface EmptyStateProps {
   icon?: IconGlyph;
+  illustration?: ReactNode;
   title: string;
   message?: string;
   /** Buttons for what to do next. */
@@ -13,10 +14,11 @@ interface EmptyStateProps {
 }
 
 /** Fills a screen that has nothing to show, or has failed, and says what to do next. */
-export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+export function EmptyState({ icon, illustration, title, message, children }: EmptyStateProps) {
   return (
     <View style={styles.container}>
       {icon && <Icon glyph={icon} color="action" size={44} />}
+      {illustration}
       <Text variant="heading" headingLevel={2} style={styles.text}>
         {title}
       </Text>

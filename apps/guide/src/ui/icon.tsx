@@ -9,15 +9,27 @@ interface IconProps {
   glyph: IconGlyph;
   color?: ColorRole;
   size?: number;
+  strokeWidth?: number;
   isFilled?: boolean;
 }
 
 /** A decorative icon. The control or text beside it carries the meaning. */
-export function Icon({ glyph: Glyph, color = 'text', size = 22, isFilled = false }: IconProps) {
+export function Icon({
+  glyph: Glyph,
+  color = 'text',
+  size = 22,
+  strokeWidth = 2,
+  isFilled = false,
+}: IconProps) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
-      <Glyph size={size} color={colors[color]} fill={isFilled ? colors[color] : 'none'} />
+      <Glyph
+        size={size}
+        strokeWidth={strokeWidth}
+        color={colors[color]}
+        fill={isFilled ? colors[color] : 'none'}
+      />
     </View>
   );
 }

@@ -15,8 +15,12 @@ interface ScreenProps {
   /** `header` moves into the content when the text is large. With `none`, the children supply the heading. */
   titlePosition?: 'header' | 'content' | 'none';
   hasBackButton?: boolean;
+  /** False only for the Language Picker, which is itself the switch. */
+  hasLanguageSwitch?: boolean;
   /** If false, the children fill the screen with no padding: for a map, or a list that scrolls itself. */
   isScrollable?: boolean;
+  /** Makes the content a tab stop, so that a keyboard can scroll a screen that has no controls. */
+  isTextOnly?: boolean;
   scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
   /** The main action, pinned within thumb reach. */
   footer?: ReactNode;
@@ -34,7 +38,9 @@ export function Screen({
   title,
   titlePosition = 'header',
   hasBackButton = false,
+  hasLanguageSwitch = true,
   isScrollable = true,
+  isTextOnly = false,
   scrollRef,
   footer,
   children,
@@ -72,11 +78,12 @@ export function Screen({
             </Text>
           )}
         </View>
-        <LanguageSwitch />
+        {hasLanguageSwitch && <LanguageSwitch />}
       </View>
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}
+          tabIndex={isTextOnly ? 0 : undefined}
           automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

@@ -13,6 +13,7 @@ const VARIANTS = {
   label: { fontFamily: FONT_FAMILIES.bold, size: 16, growth: 16, leading: 1.3 },
   caption: { fontFamily: FONT_FAMILIES.text, size: 14, growth: 14, leading: 1.4 },
   captionBold: { fontFamily: FONT_FAMILIES.bold, size: 14, growth: 14, leading: 1.4 },
+  footnote: { fontFamily: FONT_FAMILIES.text, size: 12, growth: 12, leading: 1.3 },
   small: { fontFamily: FONT_FAMILIES.bold, size: 12, growth: 12, leading: 1.3 },
 };
 
