@@ -1,4 +1,45 @@
 import type { narration as english } from '../en/narration';
 import type { Translations } from '../message-types';
 
-export const narration: Translations<typeof english> = {};
+export const narration: Translations<typeof english> = {
+  'narration.play': 'Chwarae',
+  'narration.pause': 'Oedi',
+  'narration.replay': 'Chwarae eto',
+  'narration.skip': 'Neidio i’r lle nesaf',
+  'narration.stop': 'Stopio gwrando',
+  'narration.stepBack': 'Yn ôl {seconds} eiliad',
+  'narration.stepForward': 'Ymlaen {seconds} eiliad',
+  'narration.position': 'Safle yn y sylwebaeth',
+  'narration.positionValue': '{position} o {duration}',
+  'narration.language': 'Iaith y sylwebaeth',
+  'narration.speed': 'Cyflymder',
+  'narration.transcript': 'Trawsgrifiad',
+  'narration.directions': 'O’r fan hon',
+  'narration.pointNumber': 'Lle {number} o {total}',
+  'narration.markVisited': 'Nodi ymweliad',
+  'narration.goToTrail': 'Mynd i’r llwybr',
+  'narration.miniPlayer': 'Yn chwarae nawr',
+  'narration.status.playing': 'Yn chwarae',
+  'narration.status.paused': 'Wedi oedi',
+  'narration.status.ended': 'Wedi gorffen',
+  'narration.status.failed': 'Methwyd â chwarae',
+  'narration.queuedCount': '{count} yn y ciw',
+  'narration.queuedToast': 'Yn y ciw: {title}',
+  'narration.queued': 'Bydd hwn yn chwarae ar ôl y lle presennol. Pwyswch Chwarae i’w glywed nawr.',
+  'narration.blocked': 'Ni adawodd eich dyfais i’r sain ddechrau. Pwyswch Chwarae i’w chlywed.',
+  'narration.failedToast': 'Methwyd â chwarae: {title}',
+  'narration.failed':
+    'Methwyd â chwarae’r sain. Darllenwch y trawsgrifiad, neu pwyswch Chwarae i roi cynnig arall arni.',
+  'narration.failedOffline':
+    'Methwyd â chwarae’r sain all-lein. Darllenwch y trawsgrifiad, neu lawrlwythwch y llwybr pan fydd gennych signal.',
+  'narration.noAudio': 'Nid oes sain ar gyfer y lle hwn.',
+  'narration.welshAudioOnly': 'Mae’r sain yn Gymraeg yn unig.',
+  'narration.englishAudioOnly': 'Mae’r sain yn Saesneg yn unig.',
+  'narration.notHeard': 'Heb eu clywed',
+  'narration.clearList': 'Clirio’r rhestr',
+  'narration.waitingTitle': 'Cerdded i’r lle nesaf',
+  'listen.previous': 'Y lle blaenorol',
+  'listen.next': 'Y lle nesaf',
+  'listen.allPoints': 'Pob lle',
+  'listen.current': 'Rydych chi yma',
+};
