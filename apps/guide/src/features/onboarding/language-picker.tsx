@@ -1,0 +1,85 @@
+import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@trails/content';
+import { Image } from 'expo-image';
+import Check from 'lucide-react-native/icons/check';
+import { Platform, StyleSheet, View } from 'react-native';
+import welcomeImage from '../../../assets/welcome.webp';
+import { getTranslator } from '../../i18n/translator';
+import { Icon } from '../../ui/icon';
+import { Screen } from '../../ui/screen';
+import { getLanguageProps, Text } from '../../ui/text';
+import { RADIUS, SPACING, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useGuide } from '../downloads/use-trails';
+import { useServices } from '../services';
+import { useSetting } from '../settings/use-setting';
+import { Picture } from '../trails/picture';
+
+function LanguageButton({ language }: { language: Language }) {
+  const { settings } = useServices();
+  const { colors } = useTheme();
+  const isSelected = useSetting('language') === language;
+  return (
+    <Touchable
+      {...getLanguageProps(language)}
+      {...(Platform.OS === 'web' ? { 'aria-pressed': isSelected } : { 'aria-selected': isSelected })}
+      onPress={() => settings.updateSettings({ language, onboardingStep: 'permissions' })}
+      style={[
+        styles.button,
+        { borderColor: colors.action, backgroundColor: isSelected ? colors.action : colors.surface },
+      ]}
+    >
+      <Text variant="heading" color={isSelected ? 'onAction' : 'action'} language={language}>
+        {LANGUAGE_NAMES[language]}
+      </Text>
+      {isSelected && <Icon glyph={Check} color="onAction" />}
+    </Touchable>
+  );
+}
+
+/** The first screen. Everything on it is in both languages, Welsh first. */
+export function LanguagePicker() {
+  const guide = useGuide();
+  const getName = (language: Language) =>
+    guide?.name[language] ?? getTranslator(language).formatMessage('app.name');
+  return (
+    <Screen
+      title={LANGUAGES.map(getName).join(' · ')}
+      titlePosition="none"
+      hasLanguageSwitch={false}
+      isTextOnly
+      footer={LANGUAGES.map((language) => (
+        <LanguageButton key={language} language={language} />
+      ))}
+    >
+      {guide?.coverImage ? (
+        <Picture owner={guide} path={guide.coverImage} variant="full" isDecorative />
+      ) : (
+        <Image source={welcomeImage} accessibilityLabel="" style={styles.picture} />
+      )}
+      {LANGUAGES.map((language) => (
+        <View key={language} style={styles.introduction}>
+          <Text variant="title" headingLevel={1} language={language}>
+            {getName(language)}
+          </Text>
+          <Text color="textMuted" language={language}>
+            {getTranslator(language).formatMessage('onboarding.welcome')}
+          </Text>
+        </View>
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: '100%', aspectRatio: 3 / 2, borderRadius: RADIUS.picture },
+  introduction: { gap: SPACING.xs, marginTop: SPACING.md },
+  button: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.margin,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.control,
+  },
+});

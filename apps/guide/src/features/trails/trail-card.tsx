@@ -1,0 +1,58 @@
+import type { Trail } from '@trails/content';
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import { StyleSheet, View } from 'react-native';
+import { useTranslator } from '../../i18n/language-context';
+import { Badge } from '../../ui/badge';
+import { SPACING, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { DownloadBadge } from '../downloads/download-badge';
+import { Picture } from './picture';
+import { TrailFacts } from './trail-facts';
+
+export function TrailCard({
+  trail,
+  visitedPointIds,
+}: {
+  trail: Trail;
+  visitedPointIds: ReadonlySet<string>;
+}) {
+  const { colors } = useTheme();
+  const { formatMessage } = useTranslator();
+  const visitedCount = trail.points.filter((point) => visitedPointIds.has(point.id)).length;
+  const progressKey = trail.kind === 'walk' ? 'trails.visitedProgress' : 'trails.heardProgress';
+  return (
+    <Touchable
+      onPress={() => router.push(`/trail/${trail.slug}`)}
+      style={[styles.card, { borderColor: colors.divider }]}
+    >
+      {trail.coverImage !== null && (
+        <Picture
+          owner={trail}
+          path={trail.coverImage}
+          variant="thumbnail"
+          aspectRatio={16 / 9}
+          isDecorative
+        />
+      )}
+      <View style={styles.text}>
+        <TrailFacts trail={trail} />
+        <View style={styles.status}>
+          <Badge
+            icon={visitedCount > 0 ? CircleCheck : CircleDashed}
+            color={visitedCount > 0 ? 'visited' : 'textMuted'}
+            label={formatMessage(progressKey, { visitedCount, total: trail.points.length })}
+          />
+          <DownloadBadge trail={trail} />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, marginTop: SPACING.xs, paddingBottom: SPACING.margin, borderBottomWidth: 1 },
+  text: { gap: 6 },
+  status: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, rowGap: SPACING.xs },
+});
