@@ -1,4 +1,38 @@
 import type { postcards as english } from '../en/postcards';
 import type { Translations } from '../message-types';
 
-export const postcards: Translations<typeof english> = {};
+export const postcards: Translations<typeof english> = {
+  'postcards.postcard': 'Cerdyn post',
+  'postcards.make': 'Creu cerdyn post',
+  'postcards.empty': 'Dim cardiau post eto',
+  'postcards.empty.body': 'Tynnwch hunlun ar y llwybr, dewiswch ffrâm a’i anfon adref.',
+  'postcards.preview': 'Rhagolwg o’r cerdyn post',
+  'postcards.capture': 'Tynnu llun',
+  'postcards.captureFailed': 'Methwyd â thynnu’r llun. Rhowch gynnig arall arni.',
+  'postcards.flip': 'Troi’r camera',
+  'postcards.pick': 'Dewis o’ch lluniau',
+  'postcards.retake': 'Tynnu llun arall',
+  'postcards.frame': 'Ffrâm',
+  'postcards.previousFrame': 'Y ffrâm flaenorol',
+  'postcards.nextFrame': 'Y ffrâm nesaf',
+  'postcards.caption': 'Capsiwn (dewisol)',
+  'postcards.trail': 'Llwybr (dewisol)',
+  'postcards.noTrail': 'Dim un',
+  'postcards.save': 'Cadw',
+  'postcards.saved': 'Mae’r cerdyn post wedi’i gadw',
+  'postcards.saveFailed': 'Methwyd â chadw’r cerdyn post. Rhyddhewch le a rhowch gynnig arall arni.',
+  'postcards.loadFailed': 'Methwyd ag agor y llun neu’r ffrâm. Dewiswch un arall.',
+  'postcards.noCamera': 'Nid yw’r camera ar gael',
+  'postcards.noCamera.body':
+    'Dewiswch un o’ch lluniau yn lle hynny, neu rhowch ganiatâd i’r camera a rhoi cynnig arall arni.',
+  'postcards.noAccess': 'Dim mynediad i’r camera na’r lluniau',
+  'postcards.noAccess.body': 'Rhowch ganiatâd i un ohonynt yng ngosodiadau’r system i greu cerdyn post.',
+  'postcards.discard.title': 'Taflu’r cerdyn post hwn?',
+  'postcards.discard.body': 'Nid yw wedi’i gadw.',
+  'postcards.discard.confirm': 'Taflu',
+  'postcards.share': 'Rhannu',
+  'postcards.shareFailed': 'Methwyd â rhannu’r cerdyn post.',
+  'postcards.delete.title': 'Dileu’r cerdyn post hwn?',
+  'postcards.delete.body': 'Caiff ei lun ei ddileu o’r ddyfais hon.',
+  'postcards.deleteFailed': 'Methwyd â dileu’r cerdyn post.',
+};

@@ -1,0 +1,80 @@
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import airmailFrame from '../../../assets/frames/airmail.png';
+import welcomeImage from '../../../assets/welcome.webp';
+import { useTranslator } from '../../i18n/language-context';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useServices } from '../services';
+import { POSTCARD_ASPECT_RATIO, PostcardImage } from './postcard-image';
+import { formatPostcardLabel } from './postcard-label';
+
+function ExamplePostcard() {
+  return (
+    <View aria-hidden style={styles.example}>
+      <Image source={welcomeImage} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      <Image source={airmailFrame} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+    </View>
+  );
+}
+
+export function PostcardsScreen() {
+  const translator = useTranslator();
+  const { formatMessage, formatDate } = translator;
+  const postcards = useStore(useServices().postcards.state, (state) => state.postcards);
+  return (
+    <Screen
+      title={formatMessage('tabs.postcards')}
+      isTextOnly={postcards.length === 0}
+      footer={
+        <Button
+          icon={Camera}
+          label={formatMessage('postcards.make')}
+          onPress={() => router.push('/postcard/new')}
+        />
+      }
+    >
+      {postcards.length === 0 ? (
+        <EmptyState
+          illustration={<ExamplePostcard />}
+          title={formatMessage('postcards.empty')}
+          message={formatMessage('postcards.empty.body')}
+        />
+      ) : (
+        <View style={styles.grid}>
+          {postcards.map((postcard) => (
+            <Touchable
+              key={postcard.id}
+              aria-label={formatPostcardLabel(postcard, translator)}
+              onPress={() => router.push(`/postcard/${postcard.id}`)}
+              style={styles.cell}
+            >
+              <PostcardImage filePath={postcard.filePath} />
+              <Text variant="caption" color="textMuted">
+                {formatDate(postcard.createdAt)}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.lg },
+  cell: { width: '48%', gap: SPACING.xs },
+  example: {
+    width: 180,
+    aspectRatio: POSTCARD_ASPECT_RATIO,
+    marginBottom: SPACING.lg,
+    transform: [{ rotate: '-4deg' }],
+  },
+});
