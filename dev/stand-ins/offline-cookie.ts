@@ -1,0 +1,2 @@
+/** While a browser sends this cookie, the dev server drops its requests for content and usage. */
+export const OFFLINE_COOKIE = 'simulateOffline=1';

@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from './test/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  globalSetup: './test/support/browser-setup.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: getChromiumLaunchOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});
