@@ -1,4 +1,39 @@
 import type { map as english } from '../en/map';
 import type { Translations } from '../message-types';
 
-export const map: Translations<typeof english> = {};
+export const map: Translations<typeof english> = {
+  'map.label': 'Map',
+  'map.mode.title': 'Math o fap',
+  'map.mode.button': 'Math o fap: {mode}',
+  'map.mode.satellite': 'Lloeren',
+  'map.mode.street': 'Stryd',
+  'map.mode.offline': 'All-lein',
+  'map.mode.satelliteDescription': 'Ffotograffau o’r awyr',
+  'map.mode.streetDescription': 'Map stryd cyfredol',
+  'map.mode.offlineDescription': 'Map y canllaw ei hun. Ar ôl ei lawrlwytho, does dim angen signal.',
+  'map.mode.needsConnection': 'Mae angen cysylltiad â’r rhyngrwyd',
+  'map.mode.notConfigured': 'Nid yw ar gael gyda’r canllaw hwn',
+  'map.zoomIn': 'Chwyddo i mewn',
+  'map.zoomOut': 'Chwyddo allan',
+  'map.showAll': 'Dangos pob lle',
+  'map.move': 'Symud y map',
+  'map.moveNorth': 'Symud i’r gogledd',
+  'map.moveSouth': 'Symud i’r de',
+  'map.moveEast': 'Symud i’r dwyrain',
+  'map.moveWest': 'Symud i’r gorllewin',
+  'map.follow': 'Dilyn fy lleoliad',
+  'map.stopFollowing': 'Peidio â dilyn fy lleoliad',
+  'map.userLocation': 'Eich lleoliad',
+  'map.outside': 'Rydych chi {distance} y tu allan i’r map hwn.',
+  'map.pin.visited': 'Lle {order}: {title}, wedi ymweld',
+  'map.pin.unvisited': 'Lle {order}: {title}, heb ymweld',
+  'map.pin.next': 'Lle {order}: {title}, nesaf',
+  'map.cluster': {
+    one: 'Chwyddo i weld {count} lle',
+    two: 'Chwyddo i weld {count} le',
+    other: 'Chwyddo i weld {count} lle',
+  },
+  'map.downloadToView': 'Lawrlwythwch i’w weld all-lein',
+  'map.tilesFailed': 'Nid yw’r map hwn yn llwytho.',
+  'map.useOffline': 'Defnyddio’r map all-lein',
+};
