@@ -5,6 +5,7 @@ import { registerImportCommand } from './import/command';
 import { registerInitCommand } from './init/command';
 import { registerNarrateCommand } from './narrate/command';
 import { registerPublishCommand } from './publish/command';
+import { registerReplayCommand } from './replay/command';
 import { registerReportCommand } from './report/command';
 import { registerSignsCommand } from './signs/command';
 import { registerPruneCommand, registerRollbackCommand, registerVersionsCommand } from './site/command';
@@ -37,6 +38,7 @@ registerVersionsCommand(program);
 registerRollbackCommand(program);
 registerPruneCommand(program);
 registerSignsCommand(program);
+registerReplayCommand(program);
 registerReportCommand(program);
 
 try {

@@ -2,7 +2,7 @@ import type { SourceGuide } from '../source/model';
 import type { SourceLocation } from '../source/source-location';
 
 /** Ids become file names, so two that differ only in case collide on macOS, Windows and in phone backups. */
-function checkUniqueIds(items: { id: string; location: SourceLocation }[], fix: string): void {
+export function checkUniqueIds(items: { id: string; location: SourceLocation }[], fix: string): void {
   const locationsById = new Map<string, SourceLocation>();
   for (const { id, location } of items) {
     const firstLocation = locationsById.get(id.toLowerCase());

@@ -1,9 +1,14 @@
 import type { Position } from '@trails/content';
 import { findUncoveredPositions } from '../map';
 import type { BuildCache } from '../source/build-cache';
-import { getMappedPositions } from '../source/model';
+import { getPointPositions } from '../source/model';
 import type { SourceGuide, SourceMapData, SourceMapImage, SourceTrail } from '../source/model';
 import { isWithinBounds } from './check-positions';
+
+/** A point that is far from the route is already reported, so the route stands for the whole walk. */
+function getCheckedPositions(trail: SourceTrail): Position[] {
+  return trail.route.length > 0 ? trail.route : getPointPositions(trail);
+}
 
 function checkMapImage({ bounds, location }: SourceMapImage, positions: Position[]): void {
   const outsidePosition = positions.find((position) => !isWithinBounds(position, bounds));
@@ -20,7 +25,7 @@ async function checkMapCoverage(
   mapData: SourceMapData,
   cache: BuildCache,
 ): Promise<void> {
-  const positions = getMappedPositions(trail);
+  const positions = getCheckedPositions(trail);
   const isCovered = await cache.getOrCompute(
     ['coverage', mapData.sha256, positions],
     async () => findUncoveredPositions(await mapData.read(), positions).length === 0,
@@ -37,9 +42,9 @@ export async function checkMaps(
   { trails, mapData, overviewMapImage }: SourceGuide,
   cache: BuildCache,
 ): Promise<void> {
-  if (overviewMapImage !== null) checkMapImage(overviewMapImage, trails.flatMap(getMappedPositions));
+  if (overviewMapImage !== null) checkMapImage(overviewMapImage, trails.flatMap(getCheckedPositions));
   for (const trail of trails.filter(({ kind }) => kind === 'walk')) {
-    if (trail.mapImage !== null) checkMapImage(trail.mapImage, getMappedPositions(trail));
+    if (trail.mapImage !== null) checkMapImage(trail.mapImage, getCheckedPositions(trail));
     else if (mapData !== null) await checkMapCoverage(trail, mapData, cache);
   }
 }

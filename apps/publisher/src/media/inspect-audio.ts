@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { open, stat } from 'node:fs/promises';
 import { parseStream, type IFormat } from 'music-metadata';
 import { isSystemError } from '../cli/system-error';
 import { UserError } from '../cli/user-error';
@@ -7,6 +7,8 @@ import { MAX_AUDIO_DURATION_MINUTES } from '../source/limits';
 import { decodeWav } from './mp3';
 
 const EXPORT_FIX = 'Export it as MP3, AAC (.m4a) or 16-bit WAV, for example with Audacity.';
+
+const MIN_COMPLETE_FRACTION = 0.9;
 
 export interface AudioProperties {
   /** Detected from the content, not from the file name. */
@@ -16,13 +18,19 @@ export interface AudioProperties {
 
 async function readFormat(filePath: string): Promise<IFormat> {
   const { size } = await stat(filePath);
-  // Given no path, music-metadata selects its parser by content instead of by extension.
-  const stream = createReadStream(filePath);
+  // A stream from a file handle has no `path`, so music-metadata selects its parser by content, not extension.
+  const stream = (await open(filePath)).createReadStream();
   try {
     return (await parseStream(stream, { size }, { duration: true, skipCovers: true })).format;
   } finally {
     stream.destroy();
   }
+}
+
+/** At a constant bitrate, `duration` comes from the header and `numberOfSamples` from the file size. */
+function isTruncatedMp3({ duration, numberOfSamples, sampleRate }: IFormat): boolean {
+  if (!duration || !numberOfSamples || !sampleRate) return false;
+  return numberOfSamples / sampleRate < duration * MIN_COMPLETE_FRACTION;
 }
 
 /** Decodes the samples, because a streaming recorder leaves the header's length unset. */
@@ -35,10 +43,15 @@ async function measureWavDurationSec(filePath: string): Promise<number> {
 }
 
 async function readAudioProperties(filePath: string): Promise<AudioProperties> {
-  const { container = '', codec = '', duration: durationSec = 0, hasVideo } = await readFormat(filePath);
+  const format = await readFormat(filePath);
+  const { container = '', codec = '', duration: durationSec = 0, hasVideo } = format;
   if (hasVideo) throw new UserError('It is a video.', { fix: EXPORT_FIX });
   if (container === 'WAVE') return { format: 'wav', durationSec: await measureWavDurationSec(filePath) };
-  if (container === 'MPEG' && codec.endsWith('Layer 3')) return { format: 'mp3', durationSec };
+  if (container === 'MPEG' && codec.endsWith('Layer 3')) {
+    if (isTruncatedMp3(format))
+      throw new UserError('It is cut short.', { fix: 'Copy it again from the original.' });
+    return { format: 'mp3', durationSec };
+  }
   if (container.startsWith('ADTS')) return { format: 'aac', durationSec };
   if (codec === 'MPEG-4/AAC') return { format: 'm4a', durationSec };
   if (codec === 'ALAC') {
@@ -55,9 +68,13 @@ async function readAudioProperties(filePath: string): Promise<AudioProperties> {
 export async function inspectAudio(filePath: string): Promise<AudioProperties> {
   const properties = await readAudioProperties(filePath).catch((error: unknown) => {
     if (error instanceof UserError || isSystemError(error)) throw error;
-    throw new UserError('It is damaged, or is not a recording.', { fix: EXPORT_FIX, cause: error });
+    throw new UserError('It is damaged, or in a format that cannot be read.', {
+      fix: EXPORT_FIX,
+      cause: error,
+    });
   });
-  if (!(properties.durationSec > 0)) throw new UserError('It holds no sound.', { fix: EXPORT_FIX });
+  if (!(properties.durationSec > 0))
+    throw new UserError('No sound could be read from it.', { fix: EXPORT_FIX });
 
   const durationMinutes = Math.ceil(properties.durationSec / 60);
   if (durationMinutes > MAX_AUDIO_DURATION_MINUTES) {

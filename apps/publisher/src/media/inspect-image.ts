@@ -71,7 +71,7 @@ export async function inspectImage(filePath: string): Promise<ImageProperties> {
     return await readImageProperties(bytes);
   } catch (error) {
     if (error instanceof UserError) throw error;
-    throw new UserError('It is damaged, or is not a picture.', {
+    throw new UserError('It is damaged, or in a format that cannot be read.', {
       fix: 'Copy it again from the original, or export it as JPEG, PNG, WebP or SVG.',
       cause: error,
     });

@@ -1,5 +1,4 @@
 import { LANGUAGES, type Language } from '@trails/content';
-import { convertMarkdownToText } from '@trails/content/markdown';
 import { createTaskQueue, type ProgressListener } from '../cli/task-queue';
 import { convertWavToMp3 } from '../media/mp3';
 import { ContentReader } from '../source/content-reader';
@@ -9,6 +8,7 @@ import { readContentFiles, type ParsedTrail } from '../source/read-content-files
 import { readTranscripts } from '../source/read-transcripts';
 import { DraftStore, type DraftStatus } from './draft-store';
 import { synthesizeWithEspeak, type SpeechSynthesizer } from './espeak';
+import { createSpeechText } from './speech-text';
 
 const DRAFT_BITRATE_KBPS = 32;
 
@@ -55,7 +55,7 @@ async function updateDraft(
   const { clipName, language, transcript, hasRecording } = script;
   const status = hasRecording ? 'recording' : await store.getStatus(clipName, transcript);
   if (status === 'absent' || status === 'outdated') {
-    const wav = await synthesizeSpeech(convertMarkdownToText(transcript), language);
+    const wav = await synthesizeSpeech(createSpeechText(transcript, language), language);
     await store.saveDraft(clipName, transcript, await convertWavToMp3([wav], DRAFT_BITRATE_KBPS));
   }
   return status;
