@@ -7,6 +7,7 @@ import { createDocuments } from '../../apps/guide/src/features/storage/documents
 import { createSimulatedNetwork } from '../../dev/stand-ins/network';
 import { createAsset, createSimulatedServer } from './stand-ins/content-server';
 import { createMemoryDownloadPorts } from './stand-ins/downloads';
+import { createSimulatedLifecycle } from './stand-ins/platform';
 import { createMemoryStorage } from './stand-ins/storage';
 import { buildTrail } from './trail-factory';
 
@@ -50,12 +51,8 @@ export async function launchDownloadStores(
 ) {
   const network = createSimulatedNetwork();
   network.setOnline(isOnline);
-  const isVisible = createStore(() => true);
-  const ports = {
-    ...devicePorts,
-    network,
-    lifecycle: { isVisible: isVisible.getState, subscribe: isVisible.subscribe },
-  };
+  const lifecycle = createSimulatedLifecycle();
+  const ports = { ...devicePorts, network, lifecycle };
   const events: unknown[][] = [];
   const analytics = { capture: (...event: unknown[]) => void events.push(event) };
   const documents = createDocuments({ storage: ports.storage, onSaveError: () => undefined });
@@ -74,7 +71,7 @@ export async function launchDownloadStores(
   }
 
   const getState = (trailId?: string) => downloads.getDownloadState(getTrail(trailId));
-  return { catalog, downloads, events, network, getTrail, getState, setVisible: isVisible.setState };
+  return { catalog, downloads, events, network, getTrail, getState, setVisible: lifecycle.setVisible };
 }
 
 /** Returns a server and a device whose storage and files last across calls of `launchApp`. */
