@@ -10,6 +10,7 @@ const WALKING_METRES_PER_UNIT = 2;
 const WIDTH_SCALING_EXPONENT = 0.55;
 const MIN_LINE_WIDTH = 0.8;
 const CASING_WIDTH = 0.65;
+const TEXTURE_LINE_WIDTH = 0.9;
 /** A thinner line and its casing would blend into the ground colour, so only the casing is drawn. */
 const MIN_CASED_WIDTH = 1.45;
 const MAX_BRIDGE_METRES_PER_UNIT = 12;
@@ -29,6 +30,17 @@ function combineLayers(layers: Layer[]): string {
   return [...layers.map((layer) => layer.casings), ...layers.map((layer) => layer.fills)].join('');
 }
 
+/** Defines an SVG pattern for each textured kind of area, with the kind as its id. */
+function definePatterns(): string {
+  const patterns = Object.entries(AREA_STYLES).map(([kind, { fill, texture }]) => {
+    if (!texture) return '';
+    const size = `width="${texture.size}" height="${texture.size}"`;
+    const tile = `<rect ${size} fill="${fill}"/>${drawStroke(texture.pathData, texture.color, TEXTURE_LINE_WIDTH)}`;
+    return `<pattern id="${kind}" ${size} patternUnits="userSpaceOnUse">${tile}</pattern>`;
+  });
+  return `<defs>${patterns.join('')}</defs>`;
+}
+
 /** Draws larger areas first, so that a garden shows within a wood as well as a wood within a park. */
 function drawAreas(areas: AreaFeature<Point>[], kinds: AreaKind[], canvas: Canvas): Layer[] {
   return areas
@@ -36,11 +48,12 @@ function drawAreas(areas: AreaFeature<Point>[], kinds: AreaKind[], canvas: Canva
     .map((area) => ({ ...area, size: Math.abs(calculateSignedArea(area.rings[0] ?? [])) }))
     .sort((first, second) => second.size - first.size)
     .map(({ kind, rings }) => {
-      const { fill, outline } = AREA_STYLES[kind];
+      const { fill, outline, texture } = AREA_STYLES[kind];
+      const paint = texture ? `url(#${kind})` : fill;
       const pathData = formatRings(rings);
       return {
         casings: outline ? drawStroke(pathData, outline, 2 * CASING_WIDTH) : '',
-        fills: `<path d="${pathData}" fill="${fill}" fill-rule="evenodd"/>`,
+        fills: `<path d="${pathData}" fill="${paint}" fill-rule="evenodd"/>`,
       };
     });
 }
@@ -131,5 +144,5 @@ export function drawFeatures(features: MapFeatures<Point>, canvas: Canvas, exten
       'railway',
     ),
   ];
-  return layersFromBottom.map(combineLayers).join('');
+  return definePatterns() + layersFromBottom.map(combineLayers).join('');
 }

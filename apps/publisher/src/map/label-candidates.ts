@@ -3,12 +3,20 @@ import { clipRings, type Canvas } from './canvas';
 import { joinLines } from './join-lines';
 import { generateLineLayouts, generatePointLayouts, type LabelLayout } from './label-layouts';
 import type { AreaFeature, FeatureAttributes, LineFeature, MapFeatures, PointFeature } from './map-data';
-import { calculateSignedArea, formatPoint, sampleLine, type Point } from './plane-geometry';
+import {
+  calculateLongestEdgeAngle,
+  calculateSignedArea,
+  formatPoint,
+  sampleLine,
+  type Point,
+} from './plane-geometry';
 import { isVisibleAtScale, LABEL_STYLES, type LabelStyle } from './style';
 import { canDrawText } from './text';
 
 /** In square canvas units. A smaller area is labelled only if its style has a symbol to point at it. */
 const MIN_LABELLED_AREA = 900;
+/** How far a slanted label can reach from the centre of its area, in canvas units. */
+const AXIS_RADIUS = 80;
 
 export interface LabelText {
   names: string[];
@@ -33,14 +41,28 @@ function getLabelText(
   return names.length > 0 ? { names, style } : null;
 }
 
-function createAnchoredCandidate(text: LabelText, anchor: Point, size: number): LabelCandidate {
-  return { ...text, size, anchor, layouts: generatePointLayouts(text.names, text.style, anchor) };
+/** Yields horizontal layouts, then layouts parallel to the longest edge, which suit a dock or a narrow park. */
+function* generateAreaLayouts(
+  { names, style }: LabelText,
+  anchor: Point,
+  ring: Point[],
+): Generator<LabelLayout> {
+  yield* generatePointLayouts(names, style, anchor);
+  if (style.symbol) return;
+  const angle = calculateLongestEdgeAngle(ring);
+  const axis = [-AXIS_RADIUS, AXIS_RADIUS].map((distance): Point => [
+    anchor[0] + distance * Math.cos(angle),
+    anchor[1] + distance * Math.sin(angle),
+  ]);
+  yield* generateLineLayouts(names, style, axis, { canBeBeside: false });
 }
 
 function listPointCandidates(point: PointFeature<Point>, canvas: Canvas): LabelCandidate[] {
   const [x, y] = point.vertex;
   const text = x > 0 && y > 0 && x < canvas.width && y < canvas.height && getLabelText(point, canvas);
-  return text ? [createAnchoredCandidate(text, point.vertex, 0)] : [];
+  if (!text) return [];
+  const layouts = generatePointLayouts(text.names, text.style, point.vertex);
+  return [{ ...text, size: 0, anchor: point.vertex, layouts }];
 }
 
 function listAreaCandidates(area: AreaFeature<Point>, canvas: Canvas): LabelCandidate[] {
@@ -52,7 +74,8 @@ function listAreaCandidates(area: AreaFeature<Point>, canvas: Canvas): LabelCand
   const visibleArea = Math.abs(calculateSignedArea(rings[0] ?? []));
   if (visibleArea <= (text.style.symbol ? 0 : MIN_LABELLED_AREA)) return [];
   const [x, y] = polylabel(rings);
-  return [createAnchoredCandidate(text, [x, y], Math.sqrt(visibleArea))];
+  const layouts = generateAreaLayouts(text, [x, y], rings[0] ?? []);
+  return [{ ...text, size: Math.sqrt(visibleArea), anchor: [x, y], layouts }];
 }
 
 /** OpenStreetMap splits a street wherever a tag changes, so lines with the same names are joined first. */
@@ -71,7 +94,7 @@ function listLineCandidates(lines: LineFeature<Point>[], canvas: Canvas): LabelC
     joinLines(parts, { getKey: formatPoint, canReverse: true }).map((line) => ({
       ...text,
       size: sampleLine(line, 1).length,
-      layouts: generateLineLayouts(text.names, text.style, line),
+      layouts: generateLineLayouts(text.names, text.style, line, { canBeBeside: true }),
     })),
   );
 }

@@ -107,6 +107,7 @@ export function* generateLineLayouts(
   names: string[],
   style: LabelStyle,
   line: Point[],
+  { canBeBeside }: { canBeBeside: boolean },
 ): Generator<LabelLayout> {
   const rowHeight = style.size * LINE_HEIGHT;
   const rows = names.map((name) => shapeText(name, style));
@@ -123,7 +124,7 @@ export function* generateLineLayouts(
   }
 
   const sideOffset = (rows.length * rowHeight) / 2 + SIDE_LABEL_GAP;
-  for (const blockOffset of [0, -sideOffset, sideOffset]) {
+  for (const blockOffset of canBeBeside ? [0, -sideOffset, sideOffset] : [0]) {
     for (const span of spans) {
       const glyphs = rows.flatMap((row, index) =>
         placeAlongLine(row, span, blockOffset + (index - (rows.length - 1) / 2) * rowHeight),

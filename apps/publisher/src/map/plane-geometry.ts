@@ -10,6 +10,17 @@ export function calculateSignedArea(ring: Point[]): number {
   return doubledArea / 2;
 }
 
+/** Returns the direction of the longest edge of `ring`, in radians. */
+export function calculateLongestEdgeAngle(ring: Point[]): number {
+  let longestEdge: Point = [0, 0];
+  ring.forEach((point, index) => {
+    const [nextX, nextY] = ring[(index + 1) % ring.length] ?? point;
+    const edge: Point = [nextX - point[0], nextY - point[1]];
+    if (Math.hypot(...edge) > Math.hypot(...longestEdge)) longestEdge = edge;
+  });
+  return Math.atan2(longestEdge[1], longestEdge[0]);
+}
+
 /** Returns points along `line` at intervals of `spacing`, from its first vertex. */
 export function sampleLine(line: Point[], spacing: number): Point[] {
   const samples: Point[] = [];

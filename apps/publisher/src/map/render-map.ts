@@ -13,7 +13,7 @@ import { COLORS } from './style';
 
 /** The sizes of the route line and the pins that the app draws over the image, in canvas units. */
 const ROUTE_WIDTH = 5;
-const PIN_SIZE = 28;
+const PIN_SIZE = 34;
 
 export interface RenderMapOptions {
   /** With null, the map has only its ground and scale bar. */

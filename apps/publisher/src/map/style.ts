@@ -1,7 +1,7 @@
 import type { AreaKind, LineKind, PointKind } from './map-data';
 
 /** Increment when the same input renders a different image, so that cached maps are drawn again. */
-export const MAP_STYLE_VERSION = 1;
+export const MAP_STYLE_VERSION = 2;
 
 export const COLORS = {
   ground: '#F1EAD9',
@@ -23,9 +23,14 @@ export const COLORS = {
 export interface AreaStyle {
   fill: string;
   outline?: string;
+  /** A repeated mark. `pathData` draws one square tile of `size` canvas units. */
+  texture?: { size: number; color: string; pathData: string };
   /** The feature is omitted from maps of a smaller scale. */
   maxMetresPerUnit?: number;
 }
+
+/** A trunk and a round crown, relative to the foot of the trunk. */
+const TREE_PATH = 'v-3a2.6 2.6 0 1 1 0-5.2a2.6 2.6 0 1 1 0 5.2';
 
 export const AREA_STYLES: Record<AreaKind, AreaStyle> = {
   builtUp: { fill: '#EAE1CC' },
@@ -33,9 +38,15 @@ export const AREA_STYLES: Record<AreaKind, AreaStyle> = {
   site: { fill: '#E8DABD' },
   park: { fill: '#D5E2BC' },
   heath: { fill: '#DFE3C3' },
-  wood: { fill: '#C1D5AA' },
+  wood: {
+    fill: '#C5D8AE',
+    texture: { size: 36, color: '#ABC394', pathData: `M9 13${TREE_PATH}M27 31${TREE_PATH}` },
+  },
   pitch: { fill: '#C9DCB3', outline: '#B5CB9D', maxMetresPerUnit: 8 },
-  sand: { fill: '#F3E5BC' },
+  sand: {
+    fill: '#F3E5BC',
+    texture: { size: 20, color: '#DBC78E', pathData: 'M3 4h1M13 2h1M8 10h1M17 12h1M2 16h1M11 18h1' },
+  },
   water: { fill: COLORS.water, outline: COLORS.shore },
   square: { fill: '#FAF7EF', maxMetresPerUnit: 8 },
   deck: { fill: COLORS.ground, outline: COLORS.casing },
@@ -59,7 +70,7 @@ export const LINE_STYLES: Record<StrokedLineKind, LineStyle> = {
   stream: { color: COLORS.shore, width: 1.6, maxMetresPerUnit: 12 },
   river: { color: COLORS.water, width: 7, casing: COLORS.shore },
   pier: { color: COLORS.ground, width: 3.5, casing: COLORS.shore },
-  path: { color: COLORS.path, width: 1, dashes: [3, 2], maxMetresPerUnit: 12 },
+  path: { color: COLORS.path, width: 1.35, dashes: [3, 2], maxMetresPerUnit: 10 },
   lane: { color: COLORS.street, width: 2.4, casing: COLORS.casing, maxMetresPerUnit: 8 },
   street: { color: COLORS.street, width: 4.2, casing: COLORS.casing },
   mainRoad: { color: '#FFF6D8', width: 7.5, casing: '#BFA56E' },
