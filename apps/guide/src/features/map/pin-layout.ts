@@ -16,24 +16,24 @@ interface PinGroup<Item> {
   others: Item[];
 }
 
+function getCellKey({ x, y }: ScreenOffset, columnShift = 0, rowShift = 0): string {
+  return `${Math.floor(x / MARKER_SIZE) + columnShift},${Math.floor(y / MARKER_SIZE) + rowShift}`;
+}
+
 /** A spatial hash of markers that do not overlap, so that a cell holds at most one. */
 class MarkerGrid<Value> {
   private readonly cells = new Map<string, { offset: ScreenOffset; value: Value }>();
 
-  private getCellKey(x: number, y: number): string {
-    return `${Math.floor(x / MARKER_SIZE)},${Math.floor(y / MARKER_SIZE)}`;
-  }
-
   addMarker(offset: ScreenOffset, value: Value): void {
-    this.cells.set(this.getCellKey(offset.x, offset.y), { offset, value });
+    this.cells.set(getCellKey(offset), { offset, value });
   }
 
   /** Returns the value of the nearest marker that a marker at `offset` would overlap. */
   findOverlap({ x, y }: ScreenOffset): Value | undefined {
     let nearest = { distance: MARKER_SIZE, value: undefined as Value | undefined };
-    for (const cellX of [x - MARKER_SIZE, x, x + MARKER_SIZE]) {
-      for (const cellY of [y - MARKER_SIZE, y, y + MARKER_SIZE]) {
-        const marker = this.cells.get(this.getCellKey(cellX, cellY));
+    for (const columnShift of [-1, 0, 1]) {
+      for (const rowShift of [-1, 0, 1]) {
+        const marker = this.cells.get(getCellKey({ x, y }, columnShift, rowShift));
         if (!marker) continue;
         const distance = Math.max(Math.abs(marker.offset.x - x), Math.abs(marker.offset.y - y));
         if (distance < nearest.distance) nearest = { distance, value: marker.value };

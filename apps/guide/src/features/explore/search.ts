@@ -1,0 +1,94 @@
+import { getOtherLanguage, LANGUAGES, type Language, type Waypoint } from '@trails/content';
+import { convertMarkdownToText } from '@trails/content/markdown';
+import type { Place } from './places';
+import { normalizeText, type SearchTerm } from './search-terms';
+
+/** A match scores the sum of the bonuses that apply to it. */
+const BASE_SCORE = 1;
+const OWN_LANGUAGE_BONUS = 1;
+const TITLE_BONUS = 4;
+const EXACT_FORM_BONUS = 2;
+
+const SNIPPET_WORDS_BEFORE = 3;
+const SNIPPET_WORD_COUNT = 10;
+const LINK_DESTINATION = /\]\([^\s()]*\)/g;
+
+interface IndexedText {
+  language: Language;
+  isTitle: boolean;
+  normalizedText: string;
+}
+
+export interface IndexedPlace extends Place {
+  texts: IndexedText[];
+}
+
+export function indexPlace({ trail, point }: Place): IndexedPlace {
+  const texts = LANGUAGES.flatMap((language) => {
+    const transcript = point.transcript[language]?.replace(LINK_DESTINATION, '') ?? '';
+    return [
+      { language, isTitle: true, normalizedText: normalizeText(point.title[language] ?? '') },
+      { language, isTitle: false, normalizedText: normalizeText(transcript) },
+    ];
+  });
+  return { trail, point, texts };
+}
+
+function findMatch(normalizedText: string, language: Language, term: SearchTerm): 'exact' | 'mutated' | null {
+  if (normalizedText.includes(term.exactForm)) return 'exact';
+  return language === 'cy' && term.mutatedForms.some((form) => normalizedText.includes(form))
+    ? 'mutated'
+    : null;
+}
+
+/** Returns 0 if `text` does not contain `term`. */
+function scoreText(text: IndexedText, term: SearchTerm, appLanguage: Language): number {
+  const match = findMatch(text.normalizedText, text.language, term);
+  if (match === null) return 0;
+  return (
+    BASE_SCORE +
+    (text.isTitle ? TITLE_BONUS : 0) +
+    (match === 'exact' ? EXACT_FORM_BONUS : 0) +
+    (text.language === appLanguage ? OWN_LANGUAGE_BONUS : 0)
+  );
+}
+
+/** Returns 0 unless `place` contains all `terms`. */
+function scorePlace(place: IndexedPlace, terms: SearchTerm[], appLanguage: Language): number {
+  let totalScore = 0;
+  for (const term of terms) {
+    const score = Math.max(...place.texts.map((text) => scoreText(text, term, appLanguage)));
+    if (score === 0) return 0;
+    totalScore += score;
+  }
+  return totalScore;
+}
+
+/** Returns the places whose titles and transcripts, in either language, contain all `terms`, best first. */
+export function searchPlaces(index: IndexedPlace[], terms: SearchTerm[], appLanguage: Language): Place[] {
+  return index
+    .map((place) => ({ place, score: scorePlace(place, terms, appLanguage) }))
+    .filter(({ score }) => score > 0)
+    .sort((first, second) => second.score - first.score)
+    .map(({ place }) => place);
+}
+
+/** Returns the words around the first match in the point's transcripts, or null if they have none. */
+export function findSnippet(
+  point: Waypoint,
+  terms: SearchTerm[],
+  appLanguage: Language,
+): { value: string; language: Language } | null {
+  for (const language of [appLanguage, getOtherLanguage(appLanguage)]) {
+    const words = convertMarkdownToText(point.transcript[language] ?? '').split(/\s+/);
+    const matchIndex = words.findIndex((word) =>
+      terms.some((term) => findMatch(normalizeText(word), language, term)),
+    );
+    if (matchIndex === -1) continue;
+    const startIndex = Math.max(0, matchIndex - SNIPPET_WORDS_BEFORE);
+    const endIndex = startIndex + SNIPPET_WORD_COUNT;
+    const excerpt = words.slice(startIndex, endIndex).join(' ');
+    return { value: `${startIndex > 0 ? '…' : ''}${excerpt}${endIndex < words.length ? '…' : ''}`, language };
+  }
+  return null;
+}
