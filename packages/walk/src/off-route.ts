@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { hasKnownAccuracy, type Fix } from './fix';
+import type { Fix } from './fix';
 
 const ON_ROUTE_DISTANCE_M = 30;
 const OFF_ROUTE_DISTANCE_M = 48;
@@ -8,9 +8,6 @@ const ON_ROUTE_EVIDENCE_MS = 8000;
 const OFF_ROUTE_EVIDENCE_MS = 20_000;
 /** Limits the weight of one fix, so that sparse outliers cannot change the status. */
 const MAX_EVIDENCE_PER_FIX_MS = 7000;
-
-const FAR_DISTANCE_M = 250;
-export const AUTO_PAUSE_DELAY_MS = 30 * 60_000;
 
 export const routeStateSchema = z.object({
   /** `approaching` until the walker first reaches the route. */
@@ -41,14 +38,4 @@ export function updateRouteState(
   if (evidenceMs < (isOnRoute ? OFF_ROUTE_EVIDENCE_MS : ON_ROUTE_EVIDENCE_MS))
     return { status: state.status, evidenceMs };
   return { status: isOnRoute ? 'offRoute' : 'onRoute', evidenceMs: 0 };
-}
-
-/**
- * Returns the time since which the walker has been far from the trail, or null. Inaccurate fixes count,
- * because the phone of a walker who forgot to end the walk is usually indoors.
- */
-export function updateFarSinceMs(farSinceMs: number | null, fix: Fix, trailDistanceM: number): number | null {
-  if (!hasKnownAccuracy(fix)) return farSinceMs;
-  if (trailDistanceM <= FAR_DISTANCE_M) return null;
-  return trailDistanceM - fix.acc > FAR_DISTANCE_M ? (farSinceMs ?? fix.t) : farSinceMs;
 }

@@ -1,21 +1,25 @@
 import * as z from 'zod/mini';
+import { absenceSchema, classifyProximity, detectVehicle, type Absence } from './absence';
 import { isAccurateFix, isValidFix, type Fix } from './fix';
-import {
-  AUTO_PAUSE_DELAY_MS,
-  createRouteState,
-  routeStateSchema,
-  updateFarSinceMs,
-  updateRouteState,
-} from './off-route';
+import { createRouteState, routeStateSchema, updateRouteState } from './off-route';
 import type { WalkRules } from './rules';
-import { createTrackRecorder, flushTrack, recordFix, trackRecorderSchema } from './track/recorder';
+import {
+  createTrackRecorder,
+  flushTrack,
+  recordFix,
+  trackRecorderSchema,
+  type TrackRecorder,
+  type TrackUpdate,
+} from './track/recorder';
 import { createTriggerState, resetRuns, triggerStateSchema, updateTriggers } from './triggers';
+
+export const AUTO_PAUSE_DELAY_MS = 30 * 60_000;
 
 /** All the state of the rules. It is JSON, and its size does not depend on the length of the walk. */
 export const walkProgressSchema = z.object({
   /** A fix is dropped unless it is newer than this. */
   lastFixMs: z.number(),
-  farSinceMs: z.nullable(z.number()),
+  absence: z.nullable(absenceSchema),
   triggers: triggerStateSchema,
   route: routeStateSchema,
   recorder: trackRecorderSchema,
@@ -35,27 +39,41 @@ export interface WalkUpdate {
 export function createWalkProgress(startMs: number): WalkProgress {
   return {
     lastFixMs: startMs - 1,
-    farSinceMs: null,
+    absence: null,
     triggers: createTriggerState(),
     route: createRouteState(),
     recorder: createTrackRecorder(),
   };
 }
 
+/** True if the walker has been far from the trail for `AUTO_PAUSE_DELAY_MS` at `timeMs`. */
+export function shouldAutoPause(absence: Absence, timeMs: number): boolean {
+  return timeMs - absence.startMs >= AUTO_PAUSE_DELAY_MS;
+}
+
+/** Travel to or from the trail is left out of the track, like a pause. */
+function updateTrack(recorder: TrackRecorder, absence: Absence | null, fix: Fix): TrackUpdate {
+  if (absence && (absence.hasUsedVehicle || shouldAutoPause(absence, fix.t))) return flushTrack(recorder);
+  return isAccurateFix(fix) ? recordFix(recorder, fix) : { recorder, keptFixes: [] };
+}
+
+function startAbsence({ lastFixMs, recorder }: WalkProgress, fix: Fix): Absence {
+  return { startMs: lastFixMs, referenceFix: recorder.pendingFix ?? fix, hasUsedVehicle: false };
+}
+
 function applyFix(rules: WalkRules, previous: WalkProgress, fix: Fix): WalkUpdate {
   const gapMs = fix.t - previous.lastFixMs;
   const trailDistanceM = rules.calculateTrailDistanceM(fix);
-  const isAccurate = isAccurateFix(fix);
-
   const triggers = updateTriggers(rules, previous.triggers, fix, gapMs);
   const route =
-    isAccurate && rules.hasRoute
+    rules.hasRoute && isAccurateFix(fix)
       ? updateRouteState(previous.route, fix, trailDistanceM, gapMs)
       : previous.route;
-  const farSinceMs = updateFarSinceMs(previous.farSinceMs, fix, trailDistanceM);
-  const { recorder, keptFixes } = isAccurate
-    ? recordFix(previous.recorder, fix)
-    : { recorder: previous.recorder, keptFixes: [] };
+
+  const proximity = classifyProximity(fix, trailDistanceM);
+  const currentAbsence = previous.absence ?? (proximity === 'far' ? startAbsence(previous, fix) : null);
+  const absence = currentAbsence && detectVehicle(currentAbsence, fix);
+  const { recorder, keptFixes } = updateTrack(previous.recorder, absence, fix);
 
   const events: WalkEvent[] = triggers.visitedPointIds
     .slice(previous.triggers.visitedPointIds.length)
@@ -63,7 +81,14 @@ function applyFix(rules: WalkRules, previous: WalkProgress, fix: Fix): WalkUpdat
   if (previous.route.status === 'onRoute' && route.status === 'offRoute')
     events.push({ type: 'routeLeft', fix });
 
-  return { progress: { lastFixMs: fix.t, farSinceMs, triggers, route, recorder }, events, keptFixes };
+  const progress = {
+    lastFixMs: fix.t,
+    absence: proximity === 'near' ? null : absence,
+    triggers,
+    route,
+    recorder,
+  };
+  return { progress, events, keptFixes };
 }
 
 /** Applies a batch of raw fixes in time order. Drops those that are invalid, repeated or out of date. */
@@ -97,9 +122,4 @@ export function addManualVisit(progress: WalkProgress, pointId: string): WalkPro
   const { triggers } = progress;
   if (triggers.visitedPointIds.includes(pointId)) return progress;
   return { ...progress, triggers: { ...triggers, visitedPointIds: [...triggers.visitedPointIds, pointId] } };
-}
-
-/** True if the walker has been far from the trail for `AUTO_PAUSE_DELAY_MS`. */
-export function shouldAutoPause({ farSinceMs, lastFixMs }: WalkProgress): boolean {
-  return farSinceMs !== null && lastFixMs - farSinceMs >= AUTO_PAUSE_DELAY_MS;
 }
