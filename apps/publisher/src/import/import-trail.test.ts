@@ -83,6 +83,14 @@ describe('several files', () => {
     expect(fixture.readPoints()[0].title).toEqual({ cy: 'Y Cei', en: '' });
   });
 
+  test('say when a row and its waypoint are far apart', async () => {
+    const { notes } = await fixture.importFiles({
+      'places.csv': QUAY_CSV,
+      'walk.gpx': createGpx(createWaypoint('The Quay', 51.63)),
+    });
+    expect(notes).toContainEqual(expect.stringContaining('row 2: its position is 1.1 km from'));
+  });
+
   test('keep distant places of one name apart', async () => {
     await fixture.importFiles({
       'north.csv': 'Name,Lat,Long\nPlaque,51.65,-3.94',

@@ -3,6 +3,7 @@ import { LANGUAGES, type Language, type Localized, type Position } from '@trails
 import { formatCount } from '../cli/format';
 import type { ProgressListener } from '../cli/task-queue';
 import { getTrailDirectory } from '../source/layout';
+import { MAX_POINTS_PER_TRAIL } from '../source/limits';
 import { readSourceFile } from './formats/read-source';
 import type { SourceContent } from './formats/source-content';
 import { assertPointCountWithinLimit, mergeSources } from './merge-sources';
@@ -128,6 +129,9 @@ export async function previewImport(options: ReadOptions): Promise<ImportPreview
   const points = await mergeSources(sources, [], { ...options, messages });
   reportIncompletePoints(points, options.isAtHome ?? false, messages);
   assertNoErrors(messages);
+  if (points.length > MAX_POINTS_PER_TRAIL) {
+    messages.notes.push(`A trail holds at most ${MAX_POINTS_PER_TRAIL} places. Divide these between trails.`);
+  }
   return { route, points, notes: messages.notes };
 }
 

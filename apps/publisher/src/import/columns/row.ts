@@ -1,9 +1,11 @@
+import { stripVTControlCharacters } from 'node:util';
 import { UserError } from '../../cli/user-error';
 import type { SourceRecord } from '../formats/source-content';
 import { assertUndamagedText } from '../values/text';
 import type { ColumnKey, ColumnMap } from './map-columns';
 
 const BLANK_PATTERN = /^([Nn]\/[Aa]|NULL|[-–—])$/;
+const INVISIBLE_CHARACTER_PATTERN = /(?!\s)\p{Cc}|[\u200B\u200E\u200F\uFEFF]/gu;
 const FORMULA_ERROR_PATTERN = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!)$/;
 
 /** Gives access to a record's cells by column. A missing or blank cell is an empty string. */
@@ -13,8 +15,8 @@ export interface Row {
 }
 
 function cleanCell(cell: string, heading: string | undefined): string {
-  const text = cell
-    .replace(/[\u200B\u200E\u200F\uFEFF]/g, '')
+  const text = stripVTControlCharacters(cell)
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .normalize('NFC')
     .trim();
   if (FORMULA_ERROR_PATTERN.test(text)) throw new UserError(`"${heading}" holds the formula error ${text}.`);

@@ -2,6 +2,7 @@ import { kml } from '@tmcw/togeojson';
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import type { Feature, Geometry } from 'geojson';
 import { UserError } from '../../cli/user-error';
+import type { GeoJsonContent } from './geojson';
 import { decodeUtf8, extractArchive, getErrorMessage, readInputFile } from './input-file';
 
 /** Lower than MAX_INPUT_MB because KML is parsed into a DOM. */
@@ -21,14 +22,14 @@ function parseKml(bytes: Uint8Array, filePath: string): Feature<Geometry | null>
   }
 }
 
-export async function readKmlFile(filePath: string): Promise<Feature<Geometry | null>[]> {
-  return parseKml(await readInputFile(filePath, MAX_KML_MB), filePath);
+export async function readKmlFile(filePath: string): Promise<GeoJsonContent> {
+  return { features: parseKml(await readInputFile(filePath, MAX_KML_MB), filePath) };
 }
 
-export async function readKmzFile(filePath: string): Promise<Feature<Geometry | null>[]> {
+export async function readKmzFile(filePath: string): Promise<GeoJsonContent> {
   const archive = await readInputFile(filePath);
   const documents = Object.values(extractArchive(archive, filePath, /^(?!__MACOSX\/).*\.kml$/i, MAX_KML_MB));
   if (documents.length === 0)
     throw new UserError(`${filePath}: the archive holds no .kml file. Export it again.`);
-  return documents.flatMap((bytes) => parseKml(bytes, filePath));
+  return { features: documents.flatMap((bytes) => parseKml(bytes, filePath)) };
 }

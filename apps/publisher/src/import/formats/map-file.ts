@@ -5,13 +5,15 @@ import { addErrorLocation } from '../problems';
 import { convertNationalGrid, createPosition } from '../values/position';
 import { readGeoJsonFile, type GeoJsonContent } from './geojson';
 import { readGpxFile } from './gpx';
-import { readKmlFile, readKmzFile } from './kml';
 import type { SourceContent, SourceLine } from './source-content';
+
+/** Loaded on demand, because every `check` and `publish` reads a route and most are GPX. */
+const loadKmlReader = () => import('./kml');
 
 const READERS_BY_EXTENSION: Record<string, (filePath: string) => Promise<GeoJsonContent>> = {
   '.gpx': readGpxFile,
-  '.kml': async (filePath) => ({ features: await readKmlFile(filePath) }),
-  '.kmz': async (filePath) => ({ features: await readKmzFile(filePath) }),
+  '.kml': async (filePath) => (await loadKmlReader()).readKmlFile(filePath),
+  '.kmz': async (filePath) => (await loadKmlReader()).readKmzFile(filePath),
   '.geojson': readGeoJsonFile,
   '.json': readGeoJsonFile,
 };

@@ -1,5 +1,8 @@
+import { calculateDistanceM } from '@trails/walk';
+import { MAX_POSITION_DISAGREEMENT_M } from '../columns/read-position';
 import { describeFields, type ImportedPoint } from '../point-values';
 import type { Messages } from '../problems';
+import { formatDistance } from '../values/format-distance';
 import { applyValues } from './apply-values';
 import { matchPoints } from './match-points';
 import type { SourceKind, TrailPoint } from './trail-point';
@@ -42,6 +45,19 @@ function hasNewOrder(matchedPoints: TrailPoint[], kind: SourceKind): boolean {
   return lastIndexes.some((lastIndex, index) => lastIndex > (lastIndexes[index + 1] ?? Infinity));
 }
 
+function reportDistantMarker(
+  { locations, values }: TrailPoint,
+  row: ImportedPoint,
+  messages: Messages,
+): void {
+  if (!locations.map || !values.position || !row.values.position) return;
+  const distanceM = calculateDistanceM(values.position, row.values.position);
+  if (distanceM <= MAX_POSITION_DISAGREEMENT_M) return;
+  messages.notes.push(
+    `${row.location}: its position is ${formatDistance(distanceM)} from that of ${locations.map}.`,
+  );
+}
+
 /** Applies the points of one source to `trailPoints`, and returns those and the new points in order. */
 export function mergePoints(
   trailPoints: TrailPoint[],
@@ -57,6 +73,7 @@ export function mergePoints(
 
   const listedPoints = importedPoints.map((imported, index) => {
     const point = matches.get(imported) ?? { id: '', values: {}, history: {}, locations: {} };
+    if (kind === 'sheet') reportDistantMarker(point, imported, messages);
     const keptFields = applyValues(point, imported, kind, index);
     if (kind === 'sheet' && keptFields.length > 0) {
       messages.notes.push(

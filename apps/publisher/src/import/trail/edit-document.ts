@@ -55,11 +55,13 @@ function setImages(
   const list = ensureList(pointNode, 'images');
   const storedNodes = list.items.filter(isMap);
   list.items = images.map((image) => {
-    const storedIndex = storedImages.findIndex(
-      ({ file }) => removeContentHash(file) === removeContentHash(image.file),
+    const name = removeContentHash(image.file);
+    const storedImage = storedImages.find(({ file }) => removeContentHash(file) === name);
+    const node = getOrCreateMap(
+      storedNodes.find((storedNode) => storedNode.get('file') === storedImage?.file),
     );
-    const node = getOrCreateMap(storedNodes[storedIndex]);
-    const stored = node.has('file') ? storedImages[storedIndex] : undefined;
+    // An image that is stored as an alias has no node of its own, so every value is written.
+    const stored = node.has('file') ? storedImage : undefined;
     node.set('file', image.file);
     setTranslations(document, node, 'alt', image.alt, stored?.alt);
     const { cy, en } = image.credit;

@@ -27,13 +27,15 @@ export interface TrailUpdate {
 const NEW_TRAIL_YAML = `# Edit this file freely. Importing again applies only the cells that have changed.
 kind: walk
 title:
-summary: # a sentence or two for the trail's page
-  cy: ''
-  en: ''
-accessNotes: # surfaces, steps, gates, toilets
-  cy: ''
-  en: ''
-# theme: industrial, victorian, natural or sculptural
+# A sentence or two for the trail's page.
+summary:
+  cy: ""
+  en: ""
+# Surfaces, steps, slopes, gates and toilets.
+accessNotes:
+  cy: ""
+  en: ""
+# theme: natural # or industrial, victorian or sculptural
 route:
 
 # Never change an id: printed signs and walkers' progress depend on it.
@@ -60,7 +62,7 @@ function chooseRouteName({ reader, slug, file, history }: StoredTrail, inputPath
 
 function formatDocument(document: Document, filePath: string): string {
   try {
-    return document.toString({ lineWidth: 0, singleQuote: true });
+    return document.toString({ lineWidth: 0 });
   } catch (error) {
     // Reordering or removing points can leave an alias before its anchor.
     throw new UserError(

@@ -6,6 +6,7 @@ import { parseEastingNorthing, parseLatLng, parsePositionCell } from './parse-po
 test.each([
   ['51.625', '-3.9375'],
   ['51,625', '-3,9375'],
+  ['5.1625E+01', '-3.9375e0'],
   ['+51.625', '−3.9375'],
   ['51.625° N', '3.9375° W'],
   ['N51 37.5', 'W003 56.25'],
@@ -58,7 +59,6 @@ test('reads back any decimal pair', () => {
   fc.assert(property, { seed: 1 });
 });
 
-// The worked example in Ordnance Survey's transformation guide: 52°39′28.8282″N, 1°42′57.8663″E.
 const CAISTER_WATER_TOWER = { lat: 52.6580078, lng: 1.716074 };
 
 test.each(['TG 51410 13177', 'tg5141013177', '651410, 313177', 'POINT (651409.8 313177.4)'])(

@@ -11,7 +11,8 @@ const AXES = {
 };
 const DEGREES_PATTERN = /^([NSEW]?) ?([-+]?) ?(\d[\d. ]*)([NSEW]?)$/;
 const GRID_REFERENCE_PATTERN = /^[HNOST][A-Z] ?\d[\d ]*$/i;
-const MIN_GRID_REFERENCE_DIGIT_COUNT = 6;
+/** From the coarsest accepted grid reference to the finest. */
+const GRID_REFERENCE_DIGIT_COUNTS = [6, 8, 10];
 /** X and Y values above this are National Grid metres; those below are degrees. */
 const MIN_GRID_METRES = 1000;
 const MAX_POSITION_LENGTH = 100;
@@ -26,9 +27,14 @@ const PAIR_PATTERNS = [
   /^([^,]+,\d+),([^,]+,\d+)$/,
 ];
 
+/** Rewrites a number in scientific notation, such as `2.6572E+05`, as a plain one. */
+function expandExponent(text: string): string {
+  return /^-?\d([.,]\d+)?e[-+]?\d+$/i.test(text) ? Number(text.replace(',', '.')).toFixed(10) : text;
+}
+
 /** Parses decimal degrees, or degrees with minutes and seconds, with a decimal point or comma. */
 function parseDegrees(text: string, axis: Axis): number {
-  const normalizedText = text
+  const normalizedText = expandExponent(text)
     .toUpperCase()
     .replace(/[−–‐]/g, '-')
     .replaceAll(',', '.')
@@ -62,7 +68,8 @@ export function parseLatLng(latitudeText: string, longitudeText: string): Positi
 
 /** Parses metres, where a separator before exactly three digits groups thousands: `265,720` or `265 720`. */
 function parseMetres(text: string): number {
-  const [, groupedDigits, fraction = '0'] = /^(\d{1,3}(?:[,.'\s]\d{3})+|\d+)(?:[.,](\d+))?$/.exec(text) ?? [];
+  const [, groupedDigits, fraction = '0'] =
+    /^(\d{1,3}(?:[,.'\s]\d{3})+|\d+)(?:[.,](\d+))?$/.exec(expandExponent(text)) ?? [];
   if (!groupedDigits) throw new UserError(`"${text}" is not an easting or northing. Write it like 265720.`);
   return Number(`${groupedDigits.replace(/\D/g, '')}.${fraction}`);
 }
@@ -90,12 +97,12 @@ function countGridReferenceDigits(text: string): number {
 
 /** True for a six-figure grid reference, which only identifies a 100 m square. */
 export function isCoarseGridReference(text: string): boolean {
-  return countGridReferenceDigits(text) === MIN_GRID_REFERENCE_DIGIT_COUNT;
+  return countGridReferenceDigits(text) === GRID_REFERENCE_DIGIT_COUNTS[0];
 }
 
 function parseGridReference(text: string): Position {
   const message = `"${text}" is not a grid reference of 6, 8 or 10 figures. Write it like SS 6572 9308.`;
-  if (![6, 8, 10].includes(countGridReferenceDigits(text))) throw new UserError(message);
+  if (!GRID_REFERENCE_DIGIT_COUNTS.includes(countGridReferenceDigits(text))) throw new UserError(message);
   try {
     const { easting, northing } = OsGridRef.parse(text);
     return convertNationalGrid(easting, northing);

@@ -1,6 +1,7 @@
 import { UserError } from '../../cli/user-error';
 
-const MAX_SLUG_LENGTH = 60;
+/** A longer id makes a sign's QR code denser and its address harder to type. */
+const MAX_SLUG_LENGTH = 40;
 const URL_PATTERN = /(https?:\/\/|www\.)\S+/gi;
 /** UTF-8 that was decoded as Windows-1252 and saved again: ŵ becomes Åµ, â becomes Ã¢. */
 const MOJIBAKE_PATTERN = /Å[´µ¶·]|Ã[¡-¿]|â€|\uFFFD/;
@@ -19,9 +20,9 @@ export function normalizeWords(text: string): string {
 
 /** Returns a name that is valid as an id and as a file name, or `fallback` if `text` has no ASCII word. */
 export function createSlug(text: string, fallback: string): string {
-  const slug = normalizeWords(text)
-    .replace(/[^a-z0-9]+/g, '-')
-    .slice(0, MAX_SLUG_LENGTH);
+  const fullSlug = normalizeWords(text).replace(/[^a-z0-9]+/g, '-');
+  const slug =
+    fullSlug.length > MAX_SLUG_LENGTH ? fullSlug.slice(0, MAX_SLUG_LENGTH).replace(/-[^-]*$/, '') : fullSlug;
   return slug.replace(/^-|-$/g, '') || fallback;
 }
 
