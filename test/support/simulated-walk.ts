@@ -131,3 +131,27 @@ export function simulateWalk(random: Random, path: Position[], simulation: WalkS
   }
   return fixes;
 }
+
+/** Returns one exact fix a second along `path`, with no stops. */
+export function simulateCleanWalk(path: Position[], simulation: Partial<WalkSimulation> = {}): Fix[] {
+  return simulateWalk(createRandom(1), path, {
+    errorM: 0,
+    accuracyM: 8,
+    outlierRate: 0,
+    stopCount: 0,
+    ...simulation,
+  });
+}
+
+/** Returns one fix a second at a fixed position, from `startSec` to `endSec` inclusive. */
+export function createStationaryFixes(
+  eastM: number,
+  northM: number,
+  startSec: number,
+  endSec: number,
+  acc = 10,
+): Fix[] {
+  return Array.from({ length: endSec - startSec + 1 }, (_, index) =>
+    createFix(eastM, northM, startSec + index, acc),
+  );
+}

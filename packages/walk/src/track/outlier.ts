@@ -19,7 +19,7 @@ export function isJump(previous: Fix, fix: Fix): boolean {
 }
 
 /** Between neighbours further apart in time than this, a walker can really turn a corner or turn back. */
-const MAX_SPIKE_DURATION_MS = 32_000;
+const MAX_SPIKE_DURATION_MS = 48_000;
 
 /** True if `fix` lies far from the segment that joins its two neighbours. */
 export function isSpike(previous: Fix, fix: Fix, next: Fix): boolean {

@@ -17,7 +17,7 @@ const MAX_SAMPLE_COUNT = 64;
 
 // Fitted to simulated walks. `npm run bench -- walk-accuracy` measures the effect of a change.
 const MIN_TOLERANCE_M = 1.5;
-const TOLERANCE_PER_ACCURACY = 1.7;
+const TOLERANCE_PER_ACCURACY = 1.6;
 const TOLERANCE_PER_NOISE = 7.5;
 const DRIFT_PER_TOLERANCE = 1.6;
 const DRIFT_PER_ACCURACY = 1.2;
