@@ -22,8 +22,8 @@ accessNotes:
 cover:
   file: images/cover.svg
   alt:
-    cy: Gerddi Clun a’r Bae
-    en: Clyne Gardens and the Bay
+    cy: Pont droed goch ymhlith llwyni rhododendron pinc, a chip ar y bae rhwng y coed.
+    en: A red footbridge among pink rhododendrons, with a glimpse of the bay between the trees.
 route: route.gpx
 points:
   - id: mumbles-railway
@@ -36,8 +36,8 @@ points:
     images:
       - file: images/mumbles-railway.svg
         alt:
-          cy: Rheilffordd y Mwmbwls
-          en: The Mumbles Railway
+          cy: Tram mawr coch, deulawr, yn aros wrth orsaf o frics coch ar lan y bae.
+          en: A big red double-deck tram stops at a red-brick station on the edge of the bay.
     directions:
       cy: >-
         Gyda’r môr ar y chwith, cerddwch 60 metr, yna croeswch Heol y Mwmbwls wrth y groesfan. Ewch i’r chwith, yna i’r
@@ -56,8 +56,8 @@ points:
     images:
       - file: images/clyne-chapel.svg
         alt:
-          cy: Capel Clun
-          en: Clyne Chapel
+          cy: Capel bach o garreg, gyda tho serth a chloch ar ei dalcen, ymhlith coed tal.
+          en: A small stone chapel with a steep roof and a bell on its gable, among tall trees.
     directions:
       cy: >-
         Ewch ymlaen am 40 metr, yna fforchiwch i’r chwith oddi ar y rhodfa. Dilynwch y llwybr i fyny’r dyffryn am 350
@@ -74,8 +74,8 @@ points:
     images:
       - file: images/rhododendron-valley.svg
         alt:
-          cy: Dyffryn y Rhododendron
-          en: The Rhododendron Valley
+          cy: Tŵr bach crwn, a grisiau’n troelli o’i amgylch, uwchben nant ymhlith blodau pinc, coch a gwyn.
+          en: A small round tower with steps winding round it, above a stream among pink, crimson and white flowers.
     directions:
       cy: >-
         Daliwch i ddringo’r dyffryn am 330 metr, gan gadw i’r dde lle mae llwybrau’n cwrdd. Mae’r bont goch ar y chwith
@@ -94,8 +94,8 @@ points:
     images:
       - file: images/japanese-bridge.svg
         alt:
-          cy: Y Bont Japaneaidd
-          en: The Japanese Bridge
+          cy: Pont fwaog goch â chapanau gwyn yn croesi rhaeadr fach o dan bwll, rhwng coed masarn a llwyni blodau.
+          en: A red arched bridge with white caps crosses a cascade below a pond, between maples and flowering shrubs.
     directions:
       cy: >-
         Gyda’ch cefn at y bont, ewch ymlaen am 30 metr a dilyn y llwybr i’r dde. Arhoswch arno am 380 metr, nes bod y
@@ -114,8 +114,8 @@ points:
     images:
       - file: images/clyne-castle.svg
         alt:
-          cy: Castell Clun
-          en: Clyne Castle
+          cy: Plasty tywodfaen â thyrau a bylchfuriau ar ben lawnt, rhwng coed conwydd tal.
+          en: A sandstone mansion with turrets and battlements at the top of a lawn, between tall conifers.
     directions:
       cy: >-
         Fforchiwch i’r chwith, heibio i ochr y castell, a gadael y gerddi. Trowch i’r dde i lawr Lôn y Felin am 100
@@ -134,8 +134,8 @@ points:
     images:
       - file: images/clyne-wood.svg
         alt:
-          cy: Coed Clun
-          en: Clyne Wood
+          cy: Lôn gul wrth ymyl hen goed derw a chlychau’r gog, a thŵr dan eiddew yng nghanol y coed.
+          en: A narrow lane beside old oaks and bluebells, with an ivy-clad tower deep in the trees.
     directions:
       cy: >-
         Dilynwch y lôn i lawr at Heol y Mwmbwls. Trowch i’r chwith, ac ar ôl 80 metr croeswch gyda’r llwybr beicio. Ewch
@@ -154,8 +154,8 @@ points:
     images:
       - file: images/blackpill-shore.svg
         alt:
-          cy: Traeth Blackpill
-          en: Blackpill Shore
+          cy: Piod môr yn bwydo wrth nant sy’n croesi tywod gloyw, a goleudy’r Mwmbwls yn y pellter.
+          en: Oystercatchers feed by a stream that crosses shining sand, with Mumbles lighthouse beyond.
     directions:
       cy: Dilynwch y llwybr am 180 metr, gyda’r môr ar y chwith, yna trowch i’r dde i ddychwelyd at yr hen orsaf.
       en: Follow the path for 180 metres, with the sea on your left, then turn right to return to the old station.

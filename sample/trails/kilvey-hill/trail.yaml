@@ -24,8 +24,8 @@ accessNotes:
 cover:
   file: images/cover.svg
   alt:
-    cy: Mynydd Cilfái
-    en: Kilvey Hill
+    cy: Mynydd crwn, gwyrdd a phorffor, a mastiau ar ei gopa, uwchben tai teras, doc a’r bae.
+    en: A rounded green and purple hill with masts on top, above terraced houses, a dock and the bay.
 route: route.gpx
 points:
   - id: copper-smoke
@@ -38,8 +38,11 @@ points:
     images:
       - file: images/copper-smoke.svg
         alt:
-          cy: Mwg y Copr
-          en: The Copper Smoke
+          cy: >-
+            Dau hanner un mynydd: llethr moel dan fwg simneiau ar y chwith, a glaswellt a bedw ifanc ar y dde.
+          en: >-
+            Two halves of one hill: a bare slope under chimney smoke on the left, and grass and young birches on the
+            right.
     directions:
       cy: >-
         Dilynwch y trac i fyny ac o amgylch y tro i’r chwith. Cadwch i’r chwith wrth y fforch, ac arhoswch ar y prif
@@ -50,16 +53,16 @@ points:
 
   - id: kilvey-woodland
     title:
-      cy: Coedwig y Plant
-      en: The Children’s Forest
+      cy: Coetir Cilfái
+      en: Kilvey Woodland
     lat: 51.63565
     lng: -3.92343
     radiusM: 40
     images:
       - file: images/kilvey-woodland.svg
         alt:
-          cy: Coedwig y Plant
-          en: The Children’s Forest
+          cy: Pelydrau haul ar drac rhwng pinwydd a bedw, a rhaw plentyn wrth ymyl coeden newydd ei phlannu.
+          en: Sunbeams on a track between pines and birches, with a child’s spade beside a newly planted tree.
     directions:
       cy: >-
         Ewch yn syth ymlaen ar y trac, sy’n gwyro i’r dde. Anwybyddwch y troad ar y dde, a daliwch ati nes cyrraedd
@@ -78,8 +81,8 @@ points:
     images:
       - file: images/kilvey-heath.svg
         alt:
-          cy: Y Rhostir
-          en: The Heath
+          cy: Ceffyl yn pori ymhlith grug porffor ac eithin melyn, ac ehedydd yn uchel uwch ei ben.
+          en: A horse grazes among purple heather and yellow gorse, with a skylark high above.
     directions:
       cy: Trowch i’r dde a dringwch y ffordd am 650 metr, at y mastiau. Gwyliwch am gerbydau.
       en: Turn right and climb the road for 650 metres, to the masts. Watch for vehicles.
@@ -94,8 +97,8 @@ points:
     images:
       - file: images/kilvey-summit.svg
         alt:
-          cy: Y Copa
-          en: The Summit
+          cy: Mast dur tal a dau fast llai ar gopa glaswelltog ar fachlud haul, a mynyddoedd yn y pellter.
+          en: A tall steel mast and two smaller ones on a grassy summit at sunset, with mountains in the distance.
     directions:
       cy: Dilynwch y trac i’r chwith, tua’r dwyrain, am 200 metr.
       en: Follow the track round to the left, heading east, for 200 metres.
@@ -110,8 +113,9 @@ points:
     images:
       - file: images/kilvey-windmill.svg
         alt:
-          cy: Y Felin Wynt
-          en: The Windmill
+          cy: Cylch isel o gerrig yn y glaswellt uwchben y bae, a rhith gwelw o’r felin a’i hwyliau’n codi ohono.
+          en: >-
+            A low ring of stones in the grass above the bay, with a pale ghost of the mill and its sails rising from it.
     directions:
       cy: >-
         Cadwch i’r chwith wrth y fforch, tua’r dwyrain, yna dilynwch y llwybr i’r dde ac i lawr y llethr serth. Arhoswch
@@ -130,8 +134,8 @@ points:
     images:
       - file: images/docks-view.svg
         alt:
-          cy: Uwchben y Dociau
-          en: Above the Docks
+          cy: Dau gerddwr ar lwybr caregog yn edrych dros dai teras a thri doc hir, tua’r Mwmbwls.
+          en: Two walkers on a stony path look over terraced houses and three long docks, towards Mumbles.
     directions:
       cy: I orffen, dilynwch y llwybr i’r dde ac i lawr am 360 metr, at y strydoedd cyntaf.
       en: To finish, follow the path to the right and downhill for 360 metres, to the first streets.
