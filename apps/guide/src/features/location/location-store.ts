@@ -105,6 +105,7 @@ export function createLocationStore({
 
   return {
     state,
+    refreshAccess,
     requestPermission,
     supportsBackground: location.background !== null,
 
