@@ -30,7 +30,7 @@ export async function startServerProcess(
   const url = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
       logLines.push(line);
-      const listeningUrl = /listening at (http:[^"]+)/.exec(line)?.[1];
+      const listeningUrl = /listening at ([^"]+)/.exec(line)?.[1];
       if (listeningUrl) resolve(listeningUrl);
     });
     exitCode.then(

@@ -3,11 +3,11 @@
 -- Permanent counts. An empty string in a key column means that the event had no such property.
 CREATE TABLE daily_events (
   day date NOT NULL,
-  event text NOT NULL,
-  language text NOT NULL,
-  trail_id text NOT NULL,
-  point_id text NOT NULL,
-  method text NOT NULL,
+  event text COLLATE "C" NOT NULL,
+  language text COLLATE "C" NOT NULL,
+  trail_id text COLLATE "C" NOT NULL,
+  point_id text COLLATE "C" NOT NULL,
+  method text COLLATE "C" NOT NULL,
   event_count bigint NOT NULL,
   PRIMARY KEY (day, event, language, trail_id, point_id, method)
 ) WITH (fillfactor = 70);

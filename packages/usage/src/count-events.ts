@@ -19,7 +19,7 @@ const COUNT_EVENTS_SQL = `
   SELECT $1, event, language, trail_id, point_id, method, count(*)
   FROM received JOIN inserted USING (event_hash)
   GROUP BY event, language, trail_id, point_id, method
-  ORDER BY event, language, trail_id, point_id, method
+  ORDER BY concat_ws('/', event, language, trail_id, point_id, method) COLLATE "C"
   ON CONFLICT (day, event, language, trail_id, point_id, method) DO UPDATE
   SET event_count = daily_events.event_count + excluded.event_count`;
 

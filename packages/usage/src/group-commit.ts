@@ -5,19 +5,19 @@ interface QueuedItem<Item> {
 }
 
 /**
- * Returns a function that queues one item and resolves when `commitGroup` has committed it. One commit
- * runs at a time, and the items that arrive meanwhile share the next. A failure also rejects the queued
+ * Returns a function that queues one item and resolves when `commitGroup` has committed it. Items that
+ * arrive while `maxConcurrency` commits are running share the next one. A failure also rejects the queued
  * items, so that an outage costs each caller one timeout at most.
  */
 export function createGroupCommit<Item>(
   commitGroup: (items: Item[]) => Promise<void>,
-  maxGroupSize: number,
+  { maxGroupSize, maxConcurrency }: { maxGroupSize: number; maxConcurrency: number },
 ): (item: Item) => Promise<void> {
   const queue: QueuedItem<Item>[] = [];
-  let isCommitting = false;
+  let workerCount = 0;
 
   async function drainQueue(): Promise<void> {
-    isCommitting = true;
+    workerCount++;
     while (queue.length > 0) {
       const group = queue.splice(0, maxGroupSize);
       try {
@@ -27,12 +27,12 @@ export function createGroupCommit<Item>(
         for (const { reject } of [...group, ...queue.splice(0)]) reject(error);
       }
     }
-    isCommitting = false;
+    workerCount--;
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
       queue.push({ item, resolve, reject });
-      if (!isCommitting) void drainQueue();
+      if (workerCount < maxConcurrency) void drainQueue();
     });
 }

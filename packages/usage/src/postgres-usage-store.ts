@@ -7,7 +7,7 @@ import { getTimestampDay } from './days';
 import { createGroupCommit } from './group-commit';
 import type { UsageStore } from './usage-store';
 
-const MAX_BATCHES_PER_COMMIT = 32;
+const COMMIT_LIMITS = { maxGroupSize: 32, maxConcurrency: 3 };
 /** Keeps each DELETE well inside the query timeout. */
 const MAX_ROWS_PER_DELETE = 50_000;
 
@@ -72,7 +72,7 @@ export function createPostgresUsageStore(databaseUrl: string): UsageStore {
   return {
     recordBatch: createGroupCommit<UsageBatch>(
       (batches) => runAfterMigration(() => recordBatches(batches)),
-      MAX_BATCHES_PER_COMMIT,
+      COMMIT_LIMITS,
     ),
     deleteHashesBefore: (day) => runAfterMigration(() => deleteHashes(day)),
     checkAvailability: () => runAfterMigration(() => pool.query('SELECT FROM open_days LIMIT 1')),

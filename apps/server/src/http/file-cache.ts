@@ -5,8 +5,7 @@ import { findPublicFile, getFileRevision } from './public-file';
 
 /**
  * Returns a getter for the parsed content of a public file, or undefined while the file is missing. The
- * file is parsed once per revision. Each call makes one synchronous `stat`, which costs less than a trip
- * to the thread pool and, unlike a watcher, sees a rename at once.
+ * file is parsed once per revision. Each call makes one `stat`, which, unlike a watcher, sees a rename at once.
  */
 export function createFileCache<Value>(
   rootDirectory: string,
@@ -18,7 +17,7 @@ export function createFileCache<Value>(
 
   async function loadValue(): Promise<Value | undefined> {
     try {
-      const file = await findPublicFile(rootDirectory, fileName);
+      const file = findPublicFile(rootDirectory, fileName);
       return file && (await parseContent(await readFile(file.realPath)));
     } catch (error) {
       entry = undefined;

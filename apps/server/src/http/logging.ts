@@ -29,7 +29,9 @@ export function serializeRequest(request: FastifyRequest): { method: string; rou
 }
 
 /** Logs server errors, and hides the message of an unexpected one, which can contain file paths. */
-export function handleError(error: FastifyError, request: FastifyRequest): never {
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): never {
+  // A file stream can fail after its caching header is set.
+  reply.removeHeader('cache-control');
   if (error instanceof HttpError || (error.statusCode ?? 500) < 500) throw error;
   request.log.error({ err: error }, 'Request failed');
   throw new HttpError(500, 'Unexpected error; see the server log');

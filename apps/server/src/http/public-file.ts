@@ -1,5 +1,4 @@
-import type { Stats } from 'node:fs';
-import { realpath, stat } from 'node:fs/promises';
+import { realpathSync, statSync, type Stats } from 'node:fs';
 import path from 'node:path';
 import { isSafeAssetPath } from '@trails/content';
 
@@ -17,19 +16,18 @@ function isPublicPath(relativePath: string): boolean {
 /**
  * Finds the regular file at `relativePath` under `rootDirectory`. Returns undefined if there is none, or
  * if the path, before or after resolving symlinks, leaves the directory or has a dot-name.
+ * Synchronous, because reading metadata from a local disk costs less than a trip to the thread pool.
  */
-export async function findPublicFile(
-  rootDirectory: string,
-  relativePath: string,
-): Promise<PublicFile | undefined> {
+export function findPublicFile(rootDirectory: string, relativePath: string): PublicFile | undefined {
   if (!isPublicPath(relativePath)) return undefined;
   const filePath = path.resolve(rootDirectory, relativePath);
   try {
-    const [realPath, stats] = await Promise.all([realpath(filePath), stat(filePath)]);
+    const realPath = realpathSync.native(filePath);
     if (realPath !== filePath) {
-      const realRelativePath = path.relative(await realpath(rootDirectory), realPath);
+      const realRelativePath = path.relative(realpathSync.native(rootDirectory), realPath);
       if (!isPublicPath(realRelativePath.replaceAll(path.sep, '/'))) return undefined;
     }
+    const stats = statSync(realPath);
     return stats.isFile() ? { realPath, stats } : undefined;
   } catch (error) {
     if (NOT_FOUND_CODES.has((error as NodeJS.ErrnoException).code ?? '')) return undefined;

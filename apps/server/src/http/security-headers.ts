@@ -4,7 +4,7 @@ import helmet from 'helmet';
 
 const PREFLIGHT_MAX_AGE_SEC = 86_400;
 
-/** Allows no script. The web app replaces it with its own policy. */
+/** Allows no script. The web app sets its own policy. */
 const CONTENT_POLICY =
   "default-src 'self' data:; script-src 'none'; style-src 'unsafe-inline'; object-src 'none'; frame-ancestors 'self'";
 
@@ -23,16 +23,19 @@ export async function registerSecurityHeaders(server: FastifyInstance): Promise<
     xPermittedCrossDomainPolicies: false,
     xXssProtection: false,
   });
-  server.addHook('onRequest', (request, reply, done) => {
-    // A route that sends a cacheable response replaces `no-store`, so a CDN never keeps an error.
-    reply.headers({ 'content-security-policy': CONTENT_POLICY, 'cache-control': 'no-store' });
+  server.addHook('onSend', (request, reply, _payload, done) => {
+    // On a 304 the client keeps the headers of its stored response.
+    if (reply.statusCode === 304) return done();
+    if (!reply.hasHeader('content-security-policy')) reply.header('content-security-policy', CONTENT_POLICY);
+    // Otherwise a CDN could cache an error, such as the 404 of an asset that is still being copied.
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
     setHelmetHeaders(request.raw, reply.raw, () => done());
   });
 
   await server.register(cors, {
     origin: '*',
     methods: 'GET, HEAD, POST',
-    allowedHeaders: 'Content-Type, If-None-Match, If-Range, Range',
+    allowedHeaders: 'Cache-Control, Content-Type, If-None-Match, If-Range, Range',
     exposedHeaders: 'Accept-Ranges, Content-Length, Content-Range, ETag, Retry-After',
     maxAge: PREFLIGHT_MAX_AGE_SEC,
   });

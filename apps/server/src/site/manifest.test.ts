@@ -94,7 +94,7 @@ test('a CORS preflight allows conditional and range requests', async () => {
     url: '/manifest.json',
     headers: { origin: 'https://app.example', 'access-control-request-method': 'GET' },
   });
-  expect(headers['access-control-allow-headers']).toMatch(/If-None-Match.* Range/);
+  expect(headers['access-control-allow-headers']).toMatch(/Cache-Control.* If-None-Match.* Range/);
 });
 
 test('exposes the download headers to any origin', async () => {

@@ -29,7 +29,7 @@ export function registerSiteRoutes(
     method: ['GET', 'HEAD'],
     url: '/v:version(^\\d+$)/*',
     async handler({ params }, reply) {
-      const file = await findPublicFile(siteDirectory, `v${params.version}/${params['*']}`);
+      const file = findPublicFile(siteDirectory, `v${params.version}/${params['*']}`);
       if (!file) throw new HttpError(404, 'Asset not found');
       return sendFile(reply, file, ASSET_HEADERS);
     },

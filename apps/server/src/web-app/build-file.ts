@@ -20,12 +20,12 @@ function getContentType(relativePath: string): string {
 }
 
 /** Finds a file of the web build, or its best precompressed sibling, with the headers to send it with. */
-export async function findBuildFile(
+export function findBuildFile(
   webDirectory: string,
   relativePath: string,
   acceptEncoding = '',
-): Promise<{ file: PublicFile; headers: Record<string, string> } | undefined> {
-  const file = await findPublicFile(webDirectory, relativePath);
+): { file: PublicFile; headers: Record<string, string> } | undefined {
+  const file = findPublicFile(webDirectory, relativePath);
   if (!file) return undefined;
 
   const headers = {
@@ -35,7 +35,7 @@ export async function findBuildFile(
   };
   for (const { encoding, extension } of PRECOMPRESSED_SIBLINGS) {
     if (!negotiate(acceptEncoding, [encoding])) continue;
-    const sibling = await findPublicFile(webDirectory, relativePath + extension);
+    const sibling = findPublicFile(webDirectory, relativePath + extension);
     if (sibling) return { file: sibling, headers: { ...headers, 'content-encoding': encoding } };
   }
   return { file, headers };

@@ -49,7 +49,7 @@ export function registerWebAppRoutes(
       if (isAppRoute(relativePath)) {
         return sendCachedResponse(reply.header('permissions-policy', PERMISSIONS_POLICY), shell.response);
       }
-      const buildFile = await findBuildFile(webDirectory, relativePath, headers['accept-encoding']);
+      const buildFile = findBuildFile(webDirectory, relativePath, headers['accept-encoding']);
       if (!buildFile) throw new HttpError(404, 'File not found');
       return sendFile(reply, buildFile.file, buildFile.headers);
     },
