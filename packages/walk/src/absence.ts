@@ -3,8 +3,9 @@ import { fixSchema, hasKnownAccuracy, type Fix } from './fix';
 import { calculateDistanceM } from './geometry';
 
 const FAR_DISTANCE_M = 250;
-const MIN_VEHICLE_SPEED_MPS = 4;
-const SPEED_INTERVAL_MS = 15_000;
+const MIN_VEHICLE_SPEED_MPS = 5;
+/** Long enough that an outlier cannot make a walker look like a vehicle. */
+const SPEED_INTERVAL_MS = 60_000;
 
 /** An unbroken period far from the trail. */
 export const absenceSchema = z.object({

@@ -73,9 +73,17 @@ describe('distance', () => {
     expect(measureDistanceM(simulateCleanWalk(createPath([0, 0], [100, 0])), afterPause)).toBeCloseTo(200, 0);
   });
 
+  test('includes a noisy walk far from the trail', () => {
+    const fixes = simulateWalk(createRandom(1), createPath([0, 0], [0, 4000]), {
+      errorM: 3,
+      outlierRate: 0.05,
+    });
+    expect(measureDistanceM(fixes)).toBeCloseTo(4000, -2);
+  });
+
   test('excludes most of a drive away from the trail', () => {
     expect(measureDistanceM(simulateCleanWalk(createPath([0, 0], [0, 8000]), { speedMps: 12 }))).toBeLessThan(
-      500,
+      1000,
     );
   });
 

@@ -52,8 +52,8 @@ export function shouldAutoPause(absence: Absence, timeMs: number): boolean {
 }
 
 /** Travel to or from the trail is left out of the track, like a pause. */
-function updateTrack(recorder: TrackRecorder, absence: Absence | null, fix: Fix): TrackUpdate {
-  if (absence && (absence.hasUsedVehicle || shouldAutoPause(absence, fix.t))) return flushTrack(recorder);
+function updateTrack(recorder: TrackRecorder, absence: Absence | null, fix: Fix, gapMs: number): TrackUpdate {
+  if (absence && (absence.hasUsedVehicle || gapMs >= AUTO_PAUSE_DELAY_MS)) return flushTrack(recorder);
   return isAccurateFix(fix) ? recordFix(recorder, fix) : { recorder, keptFixes: [] };
 }
 
@@ -73,7 +73,7 @@ function applyFix(rules: WalkRules, previous: WalkProgress, fix: Fix): WalkUpdat
   const proximity = classifyProximity(fix, trailDistanceM);
   const currentAbsence = previous.absence ?? (proximity === 'far' ? startAbsence(previous, fix) : null);
   const absence = currentAbsence && detectVehicle(currentAbsence, fix);
-  const { recorder, keptFixes } = updateTrack(previous.recorder, absence, fix);
+  const { recorder, keptFixes } = updateTrack(previous.recorder, absence, fix, gapMs);
 
   const events: WalkEvent[] = triggers.visitedPointIds
     .slice(previous.triggers.visitedPointIds.length)
