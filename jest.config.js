@@ -2,7 +2,14 @@ import { createRequire } from 'node:module';
 
 const require = createRequire(import.meta.url);
 
-const ESM_ONLY_PACKAGES = ['@kesha-antonov', '@noble', 'lucide-react-native', 'marked', 'uuid'];
+const ESM_ONLY_PACKAGES = [
+  '@kesha-antonov',
+  '@noble',
+  'lucide-react-native',
+  'make-plural',
+  'marked',
+  'uuid',
+];
 
 /** Extends jest-expo's preset to compile ESM-only packages, `.mjs` files and `import()` to CommonJS. */
 function createProject(platform) {

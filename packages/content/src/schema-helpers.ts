@@ -8,7 +8,7 @@ export const idSchema = z
   .check(z.regex(/^[A-Za-z0-9_-]+$/, 'must match [A-Za-z0-9_-]+'), z.maxLength(MAX_ID_LENGTH));
 
 /** Parses both null and a missing key as `defaultValue`. */
-export function applyDefault<Schema extends z.ZodMiniType, const Default extends z.output<Schema> | null>(
+export function applyDefault<Schema extends z.ZodMiniType, Default extends z.output<Schema> | null>(
   schema: Schema,
   defaultValue: Default,
 ) {

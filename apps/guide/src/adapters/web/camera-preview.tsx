@@ -1,7 +1,7 @@
 import { useEffect, useImperativeHandle, useRef } from 'react';
 import type { CameraPreviewProps } from '../../ports/camera';
 
-export default function CameraPreview({ ref, facing, onReady, onUnavailable }: CameraPreviewProps) {
+export function CameraPreview({ ref, facing, onReady, onUnavailable }: CameraPreviewProps) {
   const videoRef = useRef<HTMLVideoElement>(null);
 
   useEffect(() => {

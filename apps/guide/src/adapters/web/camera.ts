@@ -1,9 +1,9 @@
-import { lazy } from 'react';
 import type { Camera } from '../../ports/camera';
+import { CameraPreview } from './camera-preview';
 
 export function createWebCamera(): Camera {
   return {
-    Preview: lazy(() => import('./camera-preview')),
+    Preview: CameraPreview,
     pickPhoto: () =>
       new Promise((resolve) => {
         // Safari fires no events on an input that is not in the document.

@@ -48,7 +48,7 @@ function drawPostcard(
   }
 }
 
-export default function PostcardCanvas({ ref, composition, width, onStatusChange }: PostcardCanvasProps) {
+export function PostcardCanvas({ ref, composition, width, onStatusChange }: PostcardCanvasProps) {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   /** The decoded images of the latest composition, so that typing a caption does not decode them again. */
   const decodedImages = useRef(new Map<string, HTMLImageElement>());

@@ -1,6 +1,6 @@
-import { lazy } from 'react';
 import type { PostcardImages } from '../../ports/postcard-images';
 import { createDatabaseGetter } from './database';
+import { PostcardCanvas } from './postcard-canvas';
 
 const STORE_NAME = 'images';
 
@@ -20,7 +20,7 @@ export function createWebPostcardImages(): PostcardImages {
   }
 
   return {
-    Canvas: lazy(() => import('./postcard-canvas')),
+    Canvas: PostcardCanvas,
     async saveImage(temporaryUri, filePath) {
       const bytes = await (await fetch(temporaryUri)).arrayBuffer();
       URL.revokeObjectURL(temporaryUri);

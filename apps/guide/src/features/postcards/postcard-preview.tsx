@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { Suspense, useMemo, useState, type Ref } from 'react';
+import { useMemo, useState, type Ref } from 'react';
 import { View } from 'react-native';
 import { useTranslator } from '../../i18n/language-context';
 import type { CameraHandle } from '../../ports/camera';
@@ -58,24 +58,22 @@ export function PostcardPreview({
           backgroundColor: colors.surfaceSunken,
         }}
       >
-        <Suspense>
-          {photoUri === null && isFocused && (
-            <camera.Preview
-              ref={cameraRef}
-              facing={source.facing}
-              onReady={source.handleCameraReady}
-              onUnavailable={source.handleCameraUnavailable}
-            />
-          )}
-          {composition && (
-            <postcardImages.Canvas
-              ref={canvasRef}
-              composition={composition}
-              width={width}
-              onStatusChange={onStatusChange}
-            />
-          )}
-        </Suspense>
+        {photoUri === null && isFocused && (
+          <camera.Preview
+            ref={cameraRef}
+            facing={source.facing}
+            onReady={source.handleCameraReady}
+            onUnavailable={source.handleCameraUnavailable}
+          />
+        )}
+        {composition && (
+          <postcardImages.Canvas
+            ref={canvasRef}
+            composition={composition}
+            width={width}
+            onStatusChange={onStatusChange}
+          />
+        )}
       </View>
     </View>
   );

@@ -1,0 +1,1 @@
+export { PostcardsScreen as default } from '../../features/postcards/postcards-screen';

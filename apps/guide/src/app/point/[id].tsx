@@ -1,0 +1,1 @@
+export { PointLinkScreen as default } from '../../features/trails/point-link-screen';

@@ -1,0 +1,1 @@
+export { PostcardScreen as default } from '../../features/postcards/postcard-screen';

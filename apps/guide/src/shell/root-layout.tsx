@@ -1,0 +1,59 @@
+import { Stack, useSegments } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useAppOpenEvent } from '../features/analytics/use-app-open-event';
+import { WaypointSheet } from '../features/narration/waypoint-sheet';
+import { LanguagePicker } from '../features/onboarding/language-picker';
+import { PermissionsPrimer } from '../features/onboarding/permissions-primer';
+import { useServices } from '../features/services';
+import { useSetting } from '../features/settings/use-setting';
+import { useTheme } from '../ui/theme';
+import { usePreloadedScreens } from './lazy-screen';
+import { NarrationBar } from './narration-bar';
+
+function MainNavigator() {
+  const { colors, reduceMotion } = useTheme();
+  const sheetItem = useStore(useServices().narration.state, (state) => state.sheetItem);
+  const hasTabBar = useSegments()[0] === '(tabs)';
+  useAppOpenEvent();
+  return (
+    <>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: reduceMotion ? 'none' : 'default',
+          contentStyle: { backgroundColor: colors.background },
+        }}
+      />
+      {!hasTabBar && <NarrationBar />}
+      {sheetItem && <WaypointSheet item={sheetItem} />}
+    </>
+  );
+}
+
+/** Onboarding is not a route, so a link that opened the app is still followed afterwards. */
+const STEP_SCREENS = { language: LanguagePicker, permissions: PermissionsPrimer, done: MainNavigator };
+
+export function RootLayout() {
+  const { colors } = useTheme();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const StepScreen = STEP_SCREENS[useSetting('onboardingStep')];
+  usePreloadedScreens();
+  return (
+    <View
+      style={{
+        flex: 1,
+        backgroundColor: colors.background,
+        paddingTop: top,
+        paddingLeft: left,
+        paddingRight: right,
+      }}
+    >
+      <StatusBar style="auto" />
+      <StepScreen />
+      <View style={{ height: bottom, backgroundColor: colors.surface }} />
+    </View>
+  );
+}
