@@ -4,6 +4,8 @@ import type { SourceRecord } from '../formats/source-content';
 import { assertUndamagedText } from '../values/text';
 import type { ColumnKey, ColumnMap } from './map-columns';
 
+/** At three bytes a character, a cell of this length still fits MAX_FILE_BYTES.transcript. */
+const MAX_CELL_LENGTH = 15_000;
 const BLANK_PATTERN = /^([Nn]\/[Aa]|NULL|[-–—])$/;
 const INVISIBLE_CHARACTER_PATTERN = /(?!\s)\p{Cc}|[\u200B\u200E\u200F\uFEFF]/gu;
 const FORMULA_ERROR_PATTERN = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!)$/;
@@ -15,6 +17,9 @@ export interface Row {
 }
 
 function cleanCell(cell: string, heading: string | undefined): string {
+  if (cell.length > MAX_CELL_LENGTH) {
+    throw new UserError(`"${heading}" is over the limit of ${MAX_CELL_LENGTH} characters. Shorten it.`);
+  }
   const text = stripVTControlCharacters(cell)
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .normalize('NFC')

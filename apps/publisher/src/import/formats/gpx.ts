@@ -1,7 +1,7 @@
 import type { Feature, FeatureCollection, MultiLineString, Point, Position as Coordinates } from 'geojson';
 import { SaxesParser } from 'saxes';
 import { UserError } from '../../cli/user-error';
-import { decodeUtf8, readInputFile } from './input-file';
+import { decodeUtf8, MAX_ELEMENT_DEPTH, readInputFile } from './input-file';
 
 export interface GpxProperties {
   gpxType: 'trk' | 'rte' | 'wpt';
@@ -12,8 +12,6 @@ export interface GpxProperties {
 }
 
 export type GpxCollection = FeatureCollection<Point | MultiLineString, GpxProperties>;
-
-const MAX_ELEMENT_DEPTH = 100;
 
 /**
  * Converts GPX to GeoJSON in one pass: a MultiLineString for each track or route, and a Point for each

@@ -3,8 +3,9 @@ import { unzipSync, type Unzipped } from 'fflate';
 import { UserError } from '../../cli/user-error';
 import { BYTES_PER_MB } from '../../source/limits';
 
-export const MAX_INPUT_MB = 100;
-export const MAX_ARCHIVE_ENTRY_COUNT = 5_000;
+const MAX_INPUT_MB = 100;
+const MAX_ARCHIVE_ENTRY_COUNT = 5_000;
+export const MAX_ELEMENT_DEPTH = 100;
 
 export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);

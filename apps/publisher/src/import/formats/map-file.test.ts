@@ -124,6 +124,13 @@ test.each([
     createKml('<Placemark><name>Quay</name><address>Strand</address></Placemark>'),
     '"Quay" has no position',
   ],
+  ['nested.kml', createKml('<Placemark>'.repeat(200)), 'nested over 100 deep'],
+  ['town.osm', '<osm/>', 'this is map data'],
+  [
+    'tags.kml',
+    createKml(createPlacemark(`<description>${'&lt;b>'.repeat(301)}</description>`)),
+    '300 HTML tags',
+  ],
   ['truncated.kml', '<kml><Document>', 'not valid KML'],
   ['large.kmz', zipSync({ 'doc.kml': new Uint8Array(20_000_001) }, { level: 1 }), 'over the limit of 20 MB'],
   ['photos.kmz', zipSync({ 'photo.jpg': new Uint8Array(8) }), 'no .kml file'],

@@ -19,6 +19,9 @@ async function readByExtension(filePath: string, sheetNames: string[]): Promise<
     sources[0]?.notes.push(...notes);
     return sources;
   }
+  if (extension === '.osm') {
+    throw new UserError(`${filePath}: this is map data, not a trail. Name it under "map" in guide.yaml.`);
+  }
   throw new UserError(
     `${filePath}: this type of file cannot be imported. Save a spreadsheet as XLSX or CSV, and a route as ` +
       'GPX, KML, KMZ or GeoJSON. Name photos and recordings in the columns of the spreadsheet.',

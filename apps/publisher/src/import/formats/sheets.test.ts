@@ -17,6 +17,7 @@ describe('CSV', () => {
     ],
     ['UTF-16 and tabs', Buffer.from(`\uFEFF${CLEAN_CSV.replaceAll(',', '\t')}`, 'utf16le')],
     ['a separator hint', `sep=,\n${CLEAN_CSV}`],
+    ['invisible characters', CLEAN_CSV.replace('Water', '\u200BWater\u0007')],
     ['decomposed accents', CLEAN_CSV.normalize('NFD')],
     ['repeated headings', `${CLEAN_CSV}Enw,Name,Lat,Long\n`],
     ['spaces around cells', CLEAN_CSV.replaceAll(',', ' , ')],
@@ -100,6 +101,8 @@ describe('CSV', () => {
   test.each([
     ['no headings', 'Quay,51.62,-3.94', 'no row of headings'],
     ['only headings', 'Name,Lat,Long', 'no route and no places'],
+    ['too many columns', `Name,Lat,Long${',Photo'.repeat(500)}\nA,51,-3`, 'limit of 500 columns'],
+    ['an overlong cell', `Name,Lat,Long\n${'A'.repeat(15_001)},51,-3`, 'limit of 15000 characters'],
     ['no bytes', '', 'empty'],
     ['too many rows', `Name,Lat,Long\n${'A,51,-3\n'.repeat(MAX_ROW_COUNT + 1)}`, 'limit of 20000 rows'],
   ])('refuses a file with %s', async (_description, content, expectedMessage) => {

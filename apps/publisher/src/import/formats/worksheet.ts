@@ -5,6 +5,7 @@ import { parseWktPaths } from '../values/parse-position';
 import type { SourceContent } from './source-content';
 
 export const MAX_ROW_COUNT = 20_000;
+const MAX_COLUMN_COUNT = 500;
 export const MAX_SHEET_MB = 50;
 /** The heading row is searched for in this many rows, since a title and remarks may stand above it. */
 export const HEADING_SEARCH_ROW_COUNT = 50;
@@ -26,7 +27,10 @@ export interface HeadingRow {
 export function findHeadingRow(rows: string[][]): HeadingRow | undefined {
   return rows
     .slice(0, HEADING_SEARCH_ROW_COUNT)
-    .map((cells, index) => ({ index, knownColumnCount: cells.filter(parseHeading).length }))
+    .map((cells, index) => ({
+      index,
+      knownColumnCount: cells.slice(0, MAX_COLUMN_COUNT).filter(parseHeading).length,
+    }))
     .filter((row) => row.knownColumnCount >= MIN_KNOWN_COLUMN_COUNT)
     .sort((first, second) => second.knownColumnCount - first.knownColumnCount)[0];
 }
@@ -39,6 +43,11 @@ export function convertWorksheet({ filePath, location, rows }: Worksheet): Sourc
     throw new UserError(
       `${location}: no row of headings found. Above the places, add headings such as ` +
         '"Name (Welsh)", "Name (English)", "Latitude" and "Longitude", or "Enw" and "Cyfeirnod grid".',
+    );
+  }
+  if (headings.length > MAX_COLUMN_COUNT) {
+    throw new UserError(
+      `${location}: over the limit of ${MAX_COLUMN_COUNT} columns. Delete the unused ones.`,
     );
   }
   const columnTypes = headings.map((heading) => parseHeading(heading)?.type);

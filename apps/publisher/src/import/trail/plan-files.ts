@@ -27,6 +27,8 @@ export interface TrailUpdate {
 const NEW_TRAIL_YAML = `# Edit this file freely. Importing again applies only the cells that have changed.
 kind: walk
 title:
+  cy: ""
+  en: ""
 # A sentence or two for the trail's page.
 summary:
   cy: ""

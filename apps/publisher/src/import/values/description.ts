@@ -1,7 +1,10 @@
 import { NodeHtmlMarkdown } from 'node-html-markdown';
+import { UserError } from '../../cli/user-error';
 import type { SourceRecord } from '../formats/source-content';
 
 const HTML_PATTERN = /<(a|b|br|div|em|h\d|i|img|li|p|span|strong|table)[\s/>]|&#?\w+;/i;
+/** The HTML parser's time grows faster than the square of the number of unclosed elements. */
+const MAX_HTML_ELEMENT_COUNT = 300;
 const htmlConverter = new NodeHtmlMarkdown({ ignore: ['img', 'iframe'], useInlineLinks: false });
 
 /** Converts plain text to Markdown in which each line is a paragraph. */
@@ -23,6 +26,11 @@ function removeColumnLines(description: string, { headings, cells }: SourceRecor
 /** Converts the description of the marker `record`, which may be HTML, to Markdown. */
 export function convertDescription(description: string, record: SourceRecord): string {
   const text = removeColumnLines(description, record);
+  if ((text.match(/<[a-z]/gi) ?? []).length > MAX_HTML_ELEMENT_COUNT) {
+    throw new UserError(
+      `the description is over the limit of ${MAX_HTML_ELEMENT_COUNT} HTML tags. Use plain text.`,
+    );
+  }
   if (HTML_PATTERN.test(text)) return convertLinesToParagraphs(htmlConverter.translate(text));
   // XML indentation would otherwise become a Markdown code block.
   return text
