@@ -29,7 +29,12 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   return {
     url: url.href,
     async drop() {
-      await queryDatabase(DATABASE_URL, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+      // DROP DATABASE WITH (FORCE) fails for an ordinary role while autovacuum is connected.
+      await queryDatabase(
+        DATABASE_URL,
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${name}' AND usename = current_user`,
+      );
+      await queryDatabase(DATABASE_URL, `DROP DATABASE IF EXISTS ${name}`);
     },
   };
 }

@@ -13,7 +13,7 @@ function validatePeriod({ from, to }: RequestedPeriod): void {
   for (const [option, day] of Object.entries({ from, to })) {
     if (day !== undefined && !z.iso.date().safeParse(day).success) {
       throw new UserError(`--${option} ${day} is not a date.`, {
-        fix: 'Write it as YYYY-MM-DD, such as 2027-03-01.',
+        fix: 'Write it as YYYY-MM-DD, such as 2027-03-01. To name the output file, use --out.',
       });
     }
   }

@@ -15,6 +15,15 @@ beforeAll(async () => {
   await store.recordBatch(
     createBatch(days.map((day) => createEvent('walk_started', { trailId: 'river' }, day))),
   );
+  await store.recordBatch(
+    createBatch([
+      createEvent(
+        'point_triggered',
+        { trailId: 'spam-trail', pointId: 'spam-point', method: 'gps' },
+        days[0],
+      ),
+    ]),
+  );
   await store.close();
 });
 afterAll(() => database.drop());
@@ -44,6 +53,15 @@ test('writes the page to --out, with the cover embedded', async () => {
   const out = path.join(site, 'reports/march.html');
   expect(await runReport(database.url, { language: 'cy', site, out })).toBe(`Wrote ${out}\n`);
   expect(await readFile(out, 'utf8')).toContain('src="data:image/jpeg;base64,YWJj"');
+});
+
+test('the page merges the ids that are not in the manifest', async () => {
+  const site = await createSite();
+  const out = path.join(site, 'report.html');
+  await runReport(database.url, { language: 'en', site, out });
+  const page = await readFile(out, 'utf8');
+  expect(page).toContain('Others, not in the current guide');
+  expect(page).not.toContain('spam-');
 });
 
 test('warns and reports ids when the site has no manifest', async () => {

@@ -1,12 +1,13 @@
-import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { Language } from '@trails/content';
+import { parseManifest, type Language } from '@trails/content';
 import { getUtcDay } from '@trails/usage';
+import { readManifest } from '../site/manifests';
 import { formatCsv } from './format-csv';
+import { mergeUnlistedIds } from './merge-unlisted-ids';
 import { renderReportPage } from './page/report-page';
 import { readCounts, type RequestedPeriod } from './read-counts';
-import { readCovers, readManifest } from './read-site';
+import { readCovers } from './read-covers';
 import { summarizeUsage } from './summarize-usage';
 
 const DEFAULT_SITE_DIRECTORY = 'site';
@@ -23,18 +24,19 @@ async function createReport(databaseUrl: string | undefined, options: ReportOpti
   const { from, to, language, site: siteDirectory = DEFAULT_SITE_DIRECTORY } = options;
   const counts = await readCounts(databaseUrl, { from, to });
 
-  const manifest = existsSync(path.join(siteDirectory, 'manifest.json'))
-    ? await readManifest(siteDirectory)
-    : undefined;
+  const manifestJson = await readManifest(siteDirectory);
+  const manifest = manifestJson ? parseManifest(manifestJson).manifest : undefined;
   if (!manifest) {
     console.warn(
-      `${siteDirectory} has no manifest.json, so the report shows ids. For names, give --site the site folder.`,
+      `${siteDirectory} has no valid manifest.json, so the report shows ids. For names, give --site the site folder.`,
     );
   }
   if (options.csv) return formatCsv(counts, manifest, language);
 
-  const report = summarizeUsage(counts, { from, to, manifest, today: getUtcDay(Date.now()) });
-  if (options.json) return `${JSON.stringify(report, null, 2)}\n`;
+  const summaryOptions = { from, to, manifest, today: getUtcDay(Date.now()) };
+  if (options.json) return `${JSON.stringify(summarizeUsage(counts, summaryOptions), null, 2)}\n`;
+
+  const report = summarizeUsage(manifest ? mergeUnlistedIds(counts, manifest) : counts, summaryOptions);
   return renderReportPage(report, await readCovers(siteDirectory, manifest), language);
 }
 

@@ -38,8 +38,8 @@ function summarizePoints(counts: DailyEventCount[], trail: Trail | undefined): P
       visits.total += count;
       if (method) visits[method] += count;
     }
-    const isMostlyManual =
-      trail?.kind !== 'audioOnly' && visits.total >= MIN_VISITS_TO_FLAG && visits.manual > visits.total / 2;
+    const hasPin = id !== OVERFLOW_ID && trail?.kind !== 'audioOnly';
+    const isMostlyManual = hasPin && visits.total >= MIN_VISITS_TO_FLAG && visits.manual > visits.total / 2;
     return { id, title: point?.title ?? {}, order: point?.order ?? null, visits, isMostlyManual };
   });
 }

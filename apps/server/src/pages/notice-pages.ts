@@ -27,7 +27,7 @@ export function renderRemovedPointPage({ guide, trails }: Manifest): string {
     title: MESSAGES.removedTitle,
     main: html`<h1>${renderText(MESSAGES.removedTitle)}</h1>
       <div class="actions">${homeLinks}</div>
-      <div class="columns">${LANGUAGES.map((language) => renderTrailLinks(trails, language))}</div>`,
+      ${LANGUAGES.map((language) => renderTrailLinks(trails, language))}`,
   });
 }
 

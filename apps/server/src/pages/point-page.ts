@@ -112,12 +112,10 @@ export function renderPointPage(guide: Guide, trailPoint: TrailPoint, languages:
     main: html`${renderPicture(trailPoint, languages)}
       <h1>${renderText(getTitle(point), languages)}</h1>
       <p class="fact">${renderText(trail.title, languages)}</p>
-      <div class="columns">${languages.map((language) => renderPlayer(trailPoint, language))}</div>
-      <div class="columns transcripts">
-        ${languages.map((language) => renderTranscript(point, language, languages.length > 1))}
-      </div>
+      ${languages.map((language) => renderPlayer(trailPoint, language))}
+      ${languages.map((language) => renderTranscript(point, language, languages.length > 1))}
       <div class="actions">${appLinks}</div>
-      <div class="columns">${languages.map((language) => renderNextPoint(trailPoint, language))}</div>`,
+      ${languages.map((language) => renderNextPoint(trailPoint, language))}`,
     footer: renderPictureCredit(trailPoint, languages),
   });
 }

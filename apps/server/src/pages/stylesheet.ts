@@ -7,24 +7,23 @@ export const FONT_FILES = readTitleFont().map((subset) => ({
 }));
 
 export const PAGE_CSS = `${FONT_FILES.map((file) => createFontFaceCss(file, file.url)).join('')}${BASE_CSS}
-body { max-width: 720px; margin: 0 auto; padding: 0 20px 32px; }
+body { max-width: 560px; margin: 0 auto; padding: 0 20px 32px; }
 span[lang] { display: block; }
 header { display: flex; flex-wrap: wrap; align-items: center; gap: 0 12px; padding: 8px 0; }
 header a { min-height: 44px; display: flex; flex-direction: column; justify-content: center; font-size: 0.875rem; }
 header > a { flex: 1 1 7em; color: var(--text); font: 700 0.875rem/1.3 var(--title-font); text-decoration: none; }
 nav { display: flex; flex-wrap: wrap; gap: 0 16px; font-weight: 600; }
 nav [aria-current='page'] { color: var(--text); text-decoration: none; }
-img { display: block; width: 100%; max-height: 36vh; aspect-ratio: 3 / 2; object-fit: cover; border-radius: 4px;
+img { display: block; width: 100%; max-height: 42vh; aspect-ratio: 3 / 2; object-fit: cover; border-radius: 4px;
   background: var(--divider); }
-h1 { margin: 16px 0 4px; }
-h1:has(span + span) { font-size: 1.5rem; }
-h1 span + span { margin-top: 4px; }
+h1 { margin: 16px 0 8px; font-size: min(1.875rem, 12vw); }
+h1:has(span + span) { font-size: min(1.5rem, 12vw); }
+h1 span + span { margin-top: 0.3em; }
 section { margin-top: 32px; }
 section > * + *, .transcript > * + * { margin-top: 12px; }
 section h2 { font-size: 1.1875rem; }
 blockquote { padding-left: 16px; border-left: 3px solid var(--divider); }
-footer { margin-top: 32px; padding-top: 12px; border-top: 1px solid var(--divider); }
-.columns { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(18rem, 100%), 1fr)); gap: 0 24px; }
+footer { margin-top: 24px; }
 .player { margin-top: 16px; }
 .player p { display: flex; justify-content: space-between; align-items: baseline; gap: 12px; margin-bottom: 4px; }
 audio { display: block; width: 100%; height: 56px; }
@@ -37,7 +36,7 @@ audio::-webkit-media-controls-play-button { margin: 0 8px 0 2px; border-radius: 
 .button { display: flex; align-items: center; justify-content: center; min-height: 48px; padding: 8px 12px;
   border-radius: 6px; background: var(--action); color: var(--surface); font-weight: 600; line-height: 1.3;
   text-align: center; text-decoration: none; }
-.transcripts { margin-top: 12px; }
+.player + details { margin-top: 12px; }
 details { border-bottom: 1px solid var(--divider); }
 details[open] { padding-bottom: 16px; }
 .links { padding: 0; list-style: none; border-top: 1px solid var(--divider); }

@@ -13,8 +13,7 @@ const TABLE_EVENTS = ['app_open', 'walk_started', 'point_triggered'] as const;
 function calculateAxisInterval(maxCount: number): number {
   const minInterval = Math.max(1, maxCount / AXIS_INTERVAL_COUNT);
   const magnitude = 10 ** Math.floor(Math.log10(minInterval));
-  const step = Math.max(1, magnitude / 2);
-  return Math.ceil(minInterval / step) * step;
+  return Math.ceil(minInterval / magnitude) * magnitude;
 }
 
 function renderChart(days: DayUsage[], maxCount: number, description: string, locale: Locale): Html {

@@ -1,5 +1,6 @@
 import { selectTranslation, type Language, type Localized } from '@trails/content';
 import { html, type Html } from '@trails/html';
+import { OVERFLOW_ID } from '@trails/usage';
 import { MESSAGES } from '../messages';
 
 /** The messages and formatters of one language. */
@@ -20,6 +21,7 @@ export function createLocale(language: Language) {
     formatShortDay: (day: string) => shortDayFormat.format(Date.parse(day)),
     /** Renders the title of a trail or point, or its id if the manifest has no title for it. */
     renderTitle({ id, title }: { id: string; title: Localized }): Html {
+      if (id === OVERFLOW_ID) return html`<span>${MESSAGES[language].unlisted}</span>`;
       const translation = selectTranslation(title, language);
       return translation
         ? html`<span lang="${translation.language}">${translation.value}</span>`

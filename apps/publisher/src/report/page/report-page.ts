@@ -1,6 +1,6 @@
 import { LANGUAGE_NAMES, LANGUAGES, selectText, type Language } from '@trails/content';
 import { html, renderDocument, type Html, type HtmlValue } from '@trails/html';
-import type { Covers } from '../read-site';
+import type { Covers } from '../read-covers';
 import type { UsageReport } from '../summarize-usage';
 import { calculateWelshShare } from '../usage-totals';
 import { renderBar, renderLegend, renderSection } from './components';

@@ -26,7 +26,7 @@ dt { color: var(--text-muted); }
 table { width: 100%; border-collapse: collapse; font-size: 0.9375rem; line-height: 1.3; font-variant-numeric: tabular-nums; }
 caption { position: absolute; clip-path: inset(50%); }
 th, td { padding: 8px 0 8px 12px; border-bottom: 1px solid var(--divider); font-weight: 400; text-align: right; }
-th:first-child { padding-left: 0; text-align: left; }
+th:first-child { min-width: 9rem; padding-left: 0; text-align: left; }
 thead th { color: var(--text-muted); font-size: 0.8125rem; vertical-align: bottom; }
 td { width: 10%; }
 td:first-of-type { font-weight: 700; }

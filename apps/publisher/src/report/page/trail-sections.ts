@@ -1,12 +1,10 @@
 import { VISIT_METHODS } from '@trails/content';
 import { html, type Html } from '@trails/html';
-import type { Covers } from '../read-site';
+import type { Covers } from '../read-covers';
 import type { TrailUsage } from '../summarize-trails';
 import { calculateWelshShare } from '../usage-totals';
 import { renderBar, renderLegend, renderSection, renderTable } from './components';
 import type { Locale } from './locale';
-
-const TABLE_EVENTS = ['walk_started', 'trail_opened', 'point_triggered'] as const;
 
 export function renderWalkSection(trails: TrailUsage[], locale: Locale): Html {
   const { messages, formatCount, formatShare, renderTitle } = locale;
@@ -16,13 +14,15 @@ export function renderWalkSection(trails: TrailUsage[], locale: Locale): Html {
   const maxWalkCount = rankedTrails[0]?.totals.walk_started ?? 0;
   const table = renderTable(
     messages.walksByTrail,
-    [messages.trail, ...TABLE_EVENTS.map((event) => messages.events[event]), messages.inWelsh],
+    [messages.trail, messages.walks, messages.inWelsh, messages.views, messages.visits],
     rankedTrails.map((trail) => [
       html`<div class="bar-row">
         ${renderTitle(trail)}${renderBar({ walks: trail.totals.walk_started }, maxWalkCount)}
       </div>`,
-      ...TABLE_EVENTS.map((event) => formatCount(trail.totals[event])),
+      trail.kind === 'audioOnly' ? '–' : formatCount(trail.totals.walk_started),
       formatShare(calculateWelshShare(trail)),
+      formatCount(trail.totals.trail_opened),
+      formatCount(trail.totals.point_triggered),
     ]),
   );
   return renderSection(messages.walksByTrail, null, table);
@@ -32,6 +32,7 @@ function renderPointTable(trail: TrailUsage, { messages, formatCount, renderTitl
   const usedMethods = VISIT_METHODS.filter((method) => trail.points.some(({ visits }) => visits[method] > 0));
   if (usedMethods.length === 0) return html`<p class="note">${messages.noVisits}</p>`;
 
+  const columns = usedMethods.length > 1 ? (['total', ...usedMethods] as const) : usedMethods;
   const maxVisitCount = Math.max(...trail.points.map(({ visits }) => visits.total));
   const rows = trail.points.map((point) => {
     const { total, ...visitsByMethod } = point.visits;
@@ -40,11 +41,13 @@ function renderPointTable(trail: TrailUsage, { messages, formatCount, renderTitl
         <span class="point"><span class="fact">${point.order}</span> ${renderTitle(point)}</span>
         ${renderBar(visitsByMethod, maxVisitCount)}
       </div>`,
-      formatCount(total),
-      ...usedMethods.map((method) => formatCount(visitsByMethod[method])),
+      ...columns.map((column) => formatCount(point.visits[column])),
     ];
   });
-  const headings = [messages.point, messages.total, ...usedMethods.map((method) => messages.methods[method])];
+  const headings = [
+    messages.point,
+    ...columns.map((column) => (column === 'total' ? messages.total : messages.methods[column])),
+  ];
   return renderTable(renderTitle(trail), headings, rows);
 }
 

@@ -1,25 +1,12 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { getAssetDirectory, parseManifest, type AssetOwner, type Manifest } from '@trails/content';
-import { UserError } from '../cli/user-error';
+import { getAssetDirectory, type AssetOwner, type Manifest } from '@trails/content';
 
 /** Cover pictures as data URLs. */
 export interface Covers {
   guide?: string;
   byTrailId: Map<string, string | undefined>;
-}
-
-export async function readManifest(siteDirectory: string): Promise<Manifest> {
-  const manifestPath = path.join(siteDirectory, 'manifest.json');
-  try {
-    return parseManifest(JSON.parse(await readFile(manifestPath, 'utf8'))).manifest;
-  } catch (cause) {
-    throw new UserError(`Cannot read ${manifestPath}: ${(cause as Error).message}`, {
-      cause,
-      fix: 'Give --site the folder that `trails publish` wrote.',
-    });
-  }
 }
 
 async function readCover(siteDirectory: string, owner: AssetOwner): Promise<string | undefined> {

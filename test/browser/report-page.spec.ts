@@ -1,0 +1,50 @@
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { expect, test as base } from '@playwright/test';
+import { LANGUAGES, VISIT_METHODS } from '@trails/content';
+import { createPostgresUsageStore } from '@trails/usage';
+import { runReport } from '../../apps/publisher/src/report/run-report';
+import { createTestDatabase } from '../support/database';
+import { expectAccessiblePage } from '../support/page-accessibility';
+import { createBatch, createEvent } from '../support/usage-events';
+
+const test = base.extend({
+  openReport: async ({ page }, use, testInfo) => {
+    const database = await createTestDatabase();
+    const store = createPostgresUsageStore(database.url);
+    const trailId = 'riverside';
+    await store.recordBatch(
+      createBatch([
+        createEvent('walk_started', { trailId }),
+        createEvent('download_failed', { trailId, language: 'en' }),
+        ...VISIT_METHODS.map((method) =>
+          createEvent('point_triggered', { trailId, pointId: 'riverside-1', method }),
+        ),
+      ]),
+    );
+    await store.close();
+
+    await use(async (language) => {
+      const out = testInfo.outputPath('report.html');
+      await runReport(database.url, {
+        language,
+        out,
+        site: path.join(process.env.TEST_GUIDE_DIRECTORY, 'site'),
+      });
+      await page.goto(pathToFileURL(out).href);
+    });
+    await database.drop();
+  },
+});
+
+for (const language of LANGUAGES) {
+  test(`the report in ${language} meets WCAG 2.2 AA`, async ({ page, openReport }) => {
+    await openReport(language);
+    await expectAccessiblePage(page);
+  });
+}
+
+test('the report requests no other resource', async ({ page, openReport }) => {
+  await openReport('en');
+  expect((await page.requests()).map((request) => request.url())).toEqual([page.url()]);
+});
