@@ -1,5 +1,6 @@
 import type { UsageStore } from '@trails/usage';
 import Fastify, { type FastifyInstance, type FastifyLoggerOptions, type FastifyServerOptions } from 'fastify';
+import { registerAppLinkRoutes, type AppLinks } from './app-links';
 import { DEFAULT_EVENTS_PER_MINUTE } from './collector/rate-limit';
 import { scheduleHashCleanup } from './collector/retention';
 import { registerCollectorRoutes } from './collector/routes';
@@ -27,6 +28,8 @@ export interface ServerOptions {
   eventsPerMinute?: number;
   /** The proxies whose X-Forwarded-For header is trusted. Defaults to those on the same host. */
   trustProxy?: FastifyServerOptions['trustProxy'];
+  /** The phone apps that may open this host's links. */
+  appLinks?: AppLinks;
   /** Defaults to no logging. */
   logger?: boolean | Pick<FastifyLoggerOptions, 'level' | 'stream'>;
 }
@@ -38,6 +41,7 @@ export async function createServer({
   usageStore,
   eventsPerMinute = DEFAULT_EVENTS_PER_MINUTE,
   trustProxy = 'loopback',
+  appLinks = {},
   logger = false,
 }: ServerOptions): Promise<FastifyInstance> {
   const server = Fastify({
@@ -56,6 +60,7 @@ export async function createServer({
   registerSiteRoutes(server, { getLiveSite, siteDirectory });
   registerPointPageRoutes(server, { getLiveSite });
   registerCollectorRoutes(server, { getLiveSite, usageStore, eventsPerMinute });
+  registerAppLinkRoutes(server, appLinks);
   if (webDirectory !== undefined) registerWebAppRoutes(server, { getLiveSite, webDirectory });
   scheduleHashCleanup(server, usageStore);
   return server;

@@ -14,6 +14,11 @@ async function runServer(settings: Settings): Promise<void> {
     usageStore,
     eventsPerMinute: settings.EVENTS_PER_MINUTE,
     trustProxy: settings.TRUST_PROXY,
+    appLinks: {
+      iosAppId: settings.IOS_APP_ID,
+      androidAppId: settings.ANDROID_APP_ID,
+      androidCertFingerprints: settings.ANDROID_CERT_FINGERPRINTS,
+    },
     logger: { level: settings.LOG_LEVEL },
   });
 

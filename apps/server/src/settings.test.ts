@@ -35,6 +35,9 @@ test.each([
   ['TRUST_PROXY', '1'],
   ['TRUST_PROXY', '0.0.0.0/0'],
   ['LOG_LEVEL', 'trace'],
+  ['IOS_APP_ID', 'org.example.trails'],
+  ['ANDROID_APP_ID', 'org.example.without_fingerprints'],
+  ['ANDROID_CERT_FINGERPRINTS', 'AB:CD'],
 ])('refuses %s=%s and says what it must be', (name, value) => {
   expect(() => parseSettings({ ...VALID_ENVIRONMENT, [name]: value })).toThrow(
     new RegExp(`^${name} must be`),

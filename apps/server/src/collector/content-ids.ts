@@ -24,18 +24,18 @@ function replaceIds(event: UsageEvent): UsageEvent {
  * in the live manifest can come from an older download, so a daily quota of them is kept. Above the
  * quota, an event is counted under `OVERFLOW_ID`.
  */
-export function createContentIdLimiter(): (event: UsageEvent, site: Site | undefined) => UsageEvent {
+export function createContentIdLimiter(): (events: UsageEvent[], site: Site | undefined) => UsageEvent[] {
   let quota = { day: '', keys: new Set<string>() };
 
-  return (event, site) => {
-    if (isListed(event, site)) return event;
+  function admitIds({ event, properties }: UsageEvent): boolean {
+    const key = `${properties.trailId ?? ''}/${event === 'point_triggered' ? properties.pointId : ''}`;
+    if (quota.keys.size < MAX_UNLISTED_IDS_PER_DAY) quota.keys.add(key);
+    return quota.keys.has(key);
+  }
 
+  return (events, site) => {
     const today = getUtcDay(Date.now());
     if (quota.day !== today) quota = { day: today, keys: new Set() };
-
-    const pointId = event.event === 'point_triggered' ? event.properties.pointId : '';
-    const key = `${event.properties.trailId ?? ''}/${pointId}`;
-    if (quota.keys.size < MAX_UNLISTED_IDS_PER_DAY) quota.keys.add(key);
-    return quota.keys.has(key) ? event : replaceIds(event);
+    return events.map((event) => (isListed(event, site) || admitIds(event) ? event : replaceIds(event)));
   };
 }

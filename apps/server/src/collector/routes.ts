@@ -27,10 +27,7 @@ export function registerCollectorRoutes(
   async function commitBatch(reply: FastifyReply, { distinct_id, events }: UsageBatch): Promise<void> {
     const site = await getLiveSite();
     try {
-      await usageStore.recordBatch({
-        distinct_id,
-        events: events.map((event) => limitContentIds(event, site)),
-      });
+      await usageStore.recordBatch({ distinct_id, events: limitContentIds(events, site) });
     } catch (error) {
       reply.log.error({ err: error }, 'Failed to commit a usage batch');
       reply.header('retry-after', OUTAGE_RETRY_AFTER_SEC);

@@ -9,6 +9,7 @@ export const MAX_EVENTS_PER_REQUEST = 1000;
 const MAX_QUOTED_LENGTH = 300;
 
 const envelopeSchema = z.object({ distinct_id: z.uuid(), events: z.array(z.unknown()) });
+const compiledEventSchema = z.compile(usageEventSchema, { strict: true });
 const eventIdSchema = z.object({ id: z.string().max(MAX_QUOTED_LENGTH) });
 
 export interface Rejection {
@@ -43,7 +44,7 @@ export function validateEvents(
   }
 
   for (const [index, value] of values.entries()) {
-    const result = usageEventSchema.safeParse(value);
+    const result = compiledEventSchema.safeParse(value);
     if (!result.success) {
       rejectEvent(index, formatIssues(result.error));
       continue;
