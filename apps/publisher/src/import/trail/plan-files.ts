@@ -24,6 +24,7 @@ export interface TrailUpdate {
   mediaCopies: Map<string, string>;
 }
 
+const YAML_LINE_WIDTH = 120;
 const NEW_TRAIL_YAML = `# Edit this file freely. Importing again applies only the cells that have changed.
 kind: walk
 title:
@@ -64,7 +65,7 @@ function chooseRouteName({ reader, slug, file, history }: StoredTrail, inputPath
 
 function formatDocument(document: Document, filePath: string): string {
   try {
-    return document.toString({ lineWidth: 0 });
+    return document.toString({ lineWidth: YAML_LINE_WIDTH });
   } catch (error) {
     // Reordering or removing points can leave an alias before its anchor.
     throw new UserError(
