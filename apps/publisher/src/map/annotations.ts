@@ -1,9 +1,9 @@
 import type { BBox } from 'rbush';
 import type { Canvas } from './canvas';
-import { createBox } from './collision-index';
+import { createBox } from './labels/collision-index';
+import { drawGlyphs, placeText, shapeText } from './labels/text';
 import type { Point } from './plane-geometry';
 import { COLORS, type TextStyle } from './style';
-import { drawGlyphs, placeText, shapeText } from './text';
 
 /** Lengths are in canvas units. */
 const MARGIN = 16;

@@ -1,9 +1,9 @@
 import type { Bounds, Position } from '@trails/content';
 import { applyOffset, calculateOffset } from '@trails/walk';
 
-const MARGIN_FRACTION = 0.25;
-const MIN_MARGIN_M = 250;
-const MAX_MARGIN_M = 2000;
+const MARGIN_FRACTION = 0.32;
+const MIN_MARGIN_M = 300;
+const MAX_MARGIN_M = 3000;
 /** Width over height. The range suits a portrait screen. */
 const MIN_ASPECT_RATIO = 0.75;
 const MAX_ASPECT_RATIO = 1;

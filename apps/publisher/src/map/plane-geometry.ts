@@ -21,6 +21,15 @@ export function calculateLongestEdgeAngle(ring: Point[]): number {
   return Math.atan2(longestEdge[1], longestEdge[0]);
 }
 
+/** Continues the first and last segments of `line` by `distance`. */
+export function extendLine(line: Point[], distance: number): Point[] {
+  function getPointBeyond([end = [0, 0], neighbour = end]: Point[]): Point {
+    const angle = Math.atan2(end[1] - neighbour[1], end[0] - neighbour[0]);
+    return [end[0] + distance * Math.cos(angle), end[1] + distance * Math.sin(angle)];
+  }
+  return [getPointBeyond(line), ...line, getPointBeyond(line.toReversed())];
+}
+
 /** Returns points along `line` at intervals of `spacing`, from its first vertex. */
 export function sampleLine(line: Point[], spacing: number): Point[] {
   const samples: Point[] = [];

@@ -4,9 +4,9 @@ import type { BBox } from 'rbush';
 import sharp from 'sharp';
 import { drawCredit, drawScaleBar } from './annotations';
 import { createCanvas, projectFeatures, type Canvas } from './canvas';
-import { createBox } from './collision-index';
 import { drawFeatures } from './draw-features';
-import { drawLabel, placeLabels } from './labels';
+import { createBox } from './labels/collision-index';
+import { drawLabel, placeLabels } from './labels/labels';
 import type { MapData } from './map-data';
 import { sampleLine } from './plane-geometry';
 import { COLORS } from './style';
@@ -58,6 +58,6 @@ export async function renderMap(options: RenderMapOptions): Promise<Buffer> {
   // `unlimited` lifts the XML parser's limit of 10 MB, which the path data of a city exceeds.
   return sharp(Buffer.from(svg), { unlimited: true })
     .removeAlpha()
-    .png({ palette: true, dither: 0, effort: 4 })
+    .png({ palette: true, dither: 0, effort: 1 })
     .toBuffer();
 }

@@ -1,7 +1,7 @@
 import type { AreaKind, LineKind, PointKind } from './map-data';
 
 /** Increment when the same input renders a different image, so that cached maps are drawn again. */
-export const MAP_STYLE_VERSION = 2;
+export const MAP_STYLE_VERSION = 3;
 
 export const COLORS = {
   ground: '#F1EAD9',
@@ -118,6 +118,9 @@ const LANDMARK_LABEL: LabelStyle = {
   maxMetresPerUnit: 8,
 };
 
+/** The label priority of a street or path that the route follows. */
+export const FOLLOWED_LINE_PRIORITY = 3;
+
 /** Kinds that are absent have no label. */
 export const LABEL_STYLES: Partial<Record<AreaKind | LineKind | PointKind, LabelStyle>> = {
   town: { font: 'serif', size: 18, color: COLORS.ink, priority: 0 },
@@ -126,7 +129,7 @@ export const LABEL_STYLES: Partial<Record<AreaKind | LineKind | PointKind, Label
   district: { font: 'serif', size: 14, color: COLORS.mutedInk, priority: 3 },
   river: { ...WATER_TEXT, priority: 4 },
   water: { ...WATER_TEXT, priority: 5 },
-  mainRoad: { ...STREET_TEXT, priority: 5, maxMetresPerUnit: 12 },
+  mainRoad: { ...STREET_TEXT, priority: 5, maxMetresPerUnit: 16 },
   peak: { ...LANDMARK_LABEL, symbol: 'triangle', priority: 6, maxMetresPerUnit: Infinity },
   park: PARK_LABEL,
   wood: PARK_LABEL,

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { create as createFont, type Font, type Glyph } from 'fontkit';
-import type { Point } from './plane-geometry';
-import { COLORS, type FontName, type TextStyle } from './style';
+import type { Point } from '../plane-geometry';
+import { COLORS, type FontName, type TextStyle } from '../style';
 
 const FONT_FILES: Record<FontName, string> = {
   sans: '@expo-google-fonts/public-sans/500Medium/PublicSans_500Medium.ttf',

@@ -1,4 +1,4 @@
-import type { AreaKind, FeatureAttributes, LineAttributes, LineKind, PointKind } from './map-data';
+import type { AreaKind, FeatureAttributes, LineAttributes, LineKind, PointKind } from '../map-data';
 
 /** OpenStreetMap tags. */
 export type Tags = Partial<Record<string, string>>;
@@ -78,7 +78,8 @@ function getNames(tags: Tags): string[] {
   const englishName = tags['name:en'];
   const localNames = welshName && englishName ? [] : (tags.name?.split(' / ') ?? []);
   const names = [welshName, ...localNames, englishName].map((name) => name?.normalize('NFC').trim() ?? '');
-  return [...new Set(names)].filter((name) => name !== '');
+  // Cloned, because a substring from the XML parser keeps its whole input chunk in memory.
+  return [...new Set(names)].filter((name) => name !== '').map((name) => structuredClone(name));
 }
 
 function applyRules<Kind>(rules: Rule<Kind>[], tags: Tags): FeatureAttributes<Kind> | null {

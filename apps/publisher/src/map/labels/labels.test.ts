@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createCanvas } from './canvas';
+import { createCanvas } from '../canvas';
 import { placeLabels } from './labels';
 
 const canvas = createCanvas({ n: 51.63, s: 51.615, e: -3.93, w: -3.954 });
@@ -39,6 +39,27 @@ test('a street that the route follows is labelled beside the route', () => {
   const route = { minX: 0, maxX: 800, minY: 397, maxY: 403 };
   const [label] = placeStreetLabels([createStreet(['Stryd y Gwynt'], [300, 400], [500, 400])], [route]);
   expect(label.boxes.some((box) => isOverlapping(box, route))).toBe(false);
+});
+
+test('a street that is shorter than its name is labelled only if the route follows it', () => {
+  const streets = [createStreet(['Stryd y Gwynt'], [300, 400], [340, 400])];
+  const route = { minX: 0, maxX: 800, minY: 397, maxY: 403 };
+  expect([placeStreetLabels(streets).length, placeStreetLabels(streets, [route]).length]).toEqual([0, 1]);
+});
+
+test('letters keep their spacing on the inside of a bend', () => {
+  const street = {
+    ...createStreet(['Stryd y Gwynt']),
+    vertices: [
+      [300, 380],
+      [350, 398],
+      [400, 380],
+    ],
+  };
+  const routeAndSouthSide = { minX: 0, maxX: 800, minY: 378, maxY: 800 };
+  const [{ glyphs }] = placeStreetLabels([street], [routeAndSouthSide]);
+  const advances = glyphs.slice(1).map(({ centre }, index) => centre[0] - glyphs[index].centre[0]);
+  expect(Math.min(...advances)).toBeGreaterThan(3.5);
 });
 
 test('the Welsh name is above the English name on a street drawn from east to west', () => {

@@ -1,6 +1,6 @@
 import type { Position } from '@trails/content';
 import { calculateDistanceM } from '@trails/walk';
-import { joinLines } from './join-lines';
+import { joinLines } from '../join-lines';
 
 /** Returns the distance from the end of `first` to the start of `second`. */
 function calculateGapM(first: Position[], second: Position[]): number {

@@ -1,11 +1,13 @@
 import type { BBox } from 'rbush';
-import type { Canvas } from './canvas';
+import type { Canvas } from '../canvas';
+import type { MapFeatures } from '../map-data';
+import { formatPoint, type Point } from '../plane-geometry';
+import { COLORS } from '../style';
 import { CollisionIndex } from './collision-index';
-import { listLabelCandidates, type LabelText } from './label-candidates';
 import type { LabelLayout } from './label-layouts';
-import type { MapFeatures } from './map-data';
-import { formatPoint, type Point } from './plane-geometry';
-import { COLORS } from './style';
+import type { LabelText } from './label-text';
+import { listLineCandidates } from './line-name-candidates';
+import { listAreaCandidates, listPointCandidates } from './place-name-candidates';
 import { drawGlyphs } from './text';
 
 /** The least distance between two labels with the same name, in canvas units. */
@@ -36,12 +38,19 @@ export function placeLabels(features: MapFeatures<Point>, canvas: Canvas, obstac
     );
   }
 
-  for (const { names, style, anchor, layouts } of listLabelCandidates(features, canvas)) {
+  const candidates = [
+    ...features.points.flatMap((point) => listPointCandidates(point, canvas)),
+    ...features.areas.flatMap((area) => listAreaCandidates(area, canvas)),
+    ...listLineCandidates(features.lines, canvas, (point) => collisionIndex.isOccupied(point)),
+  ].sort((first, second) => first.style.priority - second.style.priority || second.size - first.size);
+
+  for (const { names, style, size, anchor, layouts } of candidates) {
     for (const layout of layouts) {
       if (!layout.boxes.every((box) => collisionIndex.isFree(box)) || isRepeated(names, layout.centre))
         continue;
       collisionIndex.addBoxes(layout.boxes);
       labels.push({ names, style, anchor, ...layout });
+      if (size < 2 * MIN_REPEAT_DISTANCE) break;
     }
   }
   return labels;

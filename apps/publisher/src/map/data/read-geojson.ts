@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import type { Position } from '@trails/content';
 import * as z from 'zod';
-import { UserError } from '../cli/user-error';
+import { UserError } from '../../cli/user-error';
+import { OPENSTREETMAP_CREDIT, type MapFeatures, type ParsedMapData } from '../map-data';
 import { classifyArea, classifyLine, classifyPoint, type Tags } from './classify-tags';
-import { OPENSTREETMAP_CREDIT, type MapFeatures, type ParsedMapData } from './map-data';
 
 /** A line with none of these properties is untagged, and is drawn as a street. */
 const LINE_TAG_KEYS = [

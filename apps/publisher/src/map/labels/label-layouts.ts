@@ -1,7 +1,7 @@
 import type { BBox } from 'rbush';
+import { extendLine, sampleLine, type Point } from '../plane-geometry';
+import type { LabelStyle } from '../style';
 import { createBox } from './collision-index';
-import { sampleLine, type Point } from './plane-geometry';
-import type { LabelStyle } from './style';
 import { LINE_HEIGHT, placeText, shapeText, type PlacedGlyph, type ShapedText } from './text';
 
 /** One possible position of a label. */
@@ -15,9 +15,11 @@ export interface LabelLayout {
 const LABEL_PADDING = 3;
 const SYMBOL_GAP = 5;
 const POINT_LABEL_GAPS = [8, 28];
-const SIDE_LABEL_GAP = 9;
+/** The gaps that clear the route line, and a pin on it. */
+const SIDE_LABEL_GAPS = [9, 22];
 const LINE_LABEL_STEP = 10;
 const TANGENT_RADIUS = 8;
+const CHORD_STEP = 4;
 const MAX_BEND_RADIANS = 0.4;
 const MAX_UNWRAPPED_LENGTH = 18;
 const NAME_GAP = 2;
@@ -79,13 +81,21 @@ function measureChord(samples: Point[], distance: number, radius = TANGENT_RADIU
   return { centre, angle: Math.atan2(endY - startY, endX - startX) };
 }
 
+function listChords(samples: Point[], radius = TANGENT_RADIUS) {
+  const length = Math.ceil(samples.length / CHORD_STEP);
+  return Array.from({ length }, (_, index) => measureChord(samples, index * CHORD_STEP, radius));
+}
+
 /** Places `text` along the curve that is parallel to `samples`, `sideOffset` below it. */
 function placeAlongLine(text: ShapedText, samples: Point[], sideOffset: number): PlacedGlyph[] {
-  const parallelCurve = samples.map((_, distance): Point => {
-    const { centre, angle } = measureChord(samples, distance);
-    return [centre[0] - Math.sin(angle) * sideOffset, centre[1] + Math.cos(angle) * sideOffset];
-  });
-  const baseline = sampleLine(parallelCurve, 1);
+  // Chords as long as the offset keep the parallel curve from looping at a corner.
+  const chords = listChords(samples, Math.max(TANGENT_RADIUS, Math.abs(sideOffset)));
+  const parallelCurve = chords.map(({ centre, angle }): Point => [
+    centre[0] - Math.sin(angle) * sideOffset,
+    centre[1] + Math.cos(angle) * sideOffset,
+  ]);
+  // On the inside of a bend the parallel curve can be shorter than the text.
+  const baseline = sampleLine(extendLine(parallelCurve, Math.abs(sideOffset)), 1);
   return text.glyphs.map(({ glyph, offset }) => ({
     glyph,
     ...measureChord(baseline, baseline.length / 2 + offset, TANGENT_RADIUS / 2),
@@ -95,8 +105,8 @@ function placeAlongLine(text: ShapedText, samples: Point[], sideOffset: number):
 /** Returns `samples` from left to right, or null if they bend too much to carry text. */
 function orientForReading(samples: Point[]): Point[] | null {
   const { angle } = measureChord(samples, samples.length / 2, samples.length / 2);
-  const isSmooth = samples.every(
-    (_, distance) => Math.cos(measureChord(samples, distance).angle - angle) > Math.cos(MAX_BEND_RADIANS),
+  const isSmooth = listChords(samples).every(
+    (chord) => Math.cos(chord.angle - angle) > Math.cos(MAX_BEND_RADIANS),
   );
   if (!isSmooth) return null;
   return Math.cos(angle) < 0 ? samples.toReversed() : samples;
@@ -123,8 +133,8 @@ export function* generateLineLayouts(
     }
   }
 
-  const sideOffset = (rows.length * rowHeight) / 2 + SIDE_LABEL_GAP;
-  for (const blockOffset of canBeBeside ? [0, -sideOffset, sideOffset] : [0]) {
+  const sideOffsets = canBeBeside ? SIDE_LABEL_GAPS.map((gap) => (rows.length * rowHeight) / 2 + gap) : [];
+  for (const blockOffset of [0, ...sideOffsets.flatMap((offset) => [-offset, offset])]) {
     for (const span of spans) {
       const glyphs = rows.flatMap((row, index) =>
         placeAlongLine(row, span, blockOffset + (index - (rows.length - 1) / 2) * rowHeight),

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { boundsSchema, type Bounds, type Position } from '@trails/content';
 import { SaxesParser } from 'saxes';
-import { UserError } from '../cli/user-error';
+import { UserError } from '../../cli/user-error';
 import type { Tags } from './classify-tags';
 
 /** A node's id, or its position where the file inlines it, as Overpass does for `out geom`. */

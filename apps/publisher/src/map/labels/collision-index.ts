@@ -1,6 +1,6 @@
 import RBush, { type BBox } from 'rbush';
-import type { Canvas } from './canvas';
-import type { Point } from './plane-geometry';
+import type { Canvas } from '../canvas';
+import type { Point } from '../plane-geometry';
 
 const EDGE_MARGIN = 6;
 
@@ -16,6 +16,10 @@ export class CollisionIndex {
 
   addBoxes(boxes: BBox[]): void {
     for (const box of boxes) this.tree.insert(box);
+  }
+
+  isOccupied(point: Point): boolean {
+    return this.tree.collides(createBox(point, 1));
   }
 
   /** True if `box` is on the canvas and overlaps nothing that was added. */

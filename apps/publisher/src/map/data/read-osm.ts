@@ -1,8 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Position } from '@trails/content';
-import { assembleRings } from './assemble-rings';
-import { calculateExtent } from './bounds';
-import { classifyArea, classifyLine, classifyPoint } from './classify-tags';
+import { calculateExtent } from '../bounds';
 import {
   OPENSTREETMAP_CREDIT,
   type AreaFeature,
@@ -11,7 +9,9 @@ import {
   type LineFeature,
   type ParsedMapData,
   type PointFeature,
-} from './map-data';
+} from '../map-data';
+import { assembleRings } from './assemble-rings';
+import { classifyArea, classifyLine, classifyPoint } from './classify-tags';
 import { parseOsmXml, type NodeReference, type OsmElement, type OsmMember } from './parse-osm-xml';
 
 /** Collects elements, and resolves their references at the end: Overpass writes ways before their nodes. */
