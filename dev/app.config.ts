@@ -1,4 +1,17 @@
 import 'tsx/cjs';
+import { readBuildSettings } from '../apps/guide/config/build-settings';
 import { createAppConfig } from '../apps/guide/config/create-app-config';
 
-export default createAppConfig('../apps/guide');
+const { appId = 'org.example.trails', appName, ...settings } = readBuildSettings();
+
+// With its own id and scheme, and no app links, a development build installs beside the store app.
+export default {
+  ...createAppConfig('../apps/guide', {
+    ...settings,
+    appId: `${appId}.dev`,
+    appName: { cy: `${appName.cy} dev`, en: `${appName.en} dev` },
+    serverUrl: undefined,
+  }),
+  slug: 'heritage-trail-guide-dev',
+  scheme: 'heritagetrails-dev',
+};

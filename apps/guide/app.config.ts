@@ -1,4 +1,5 @@
 import 'tsx/cjs';
 import { createAppConfig } from './config/create-app-config';
+import withStoreSettingsCheck from './config/plugins/with-store-settings-check';
 
-export default createAppConfig('.');
+export default withStoreSettingsCheck(createAppConfig('.'));

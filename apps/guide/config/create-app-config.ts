@@ -1,16 +1,20 @@
 import type { ExpoConfig } from 'expo/config';
+import { version } from '../package.json';
+import { readBuildSettings } from './build-settings';
+import { addPhoneConfig } from './phone-config';
 
 /** Returns the Expo config. `appDirectory` is the path of `apps/guide` from the Expo project that uses it. */
-export function createAppConfig(appDirectory: string): ExpoConfig {
-  return {
-    name: 'Llwybrau · Trails',
+export function createAppConfig(appDirectory: string, settings = readBuildSettings()): ExpoConfig {
+  const { cy, en } = settings.appName;
+  const config: ExpoConfig = {
+    name: en,
     slug: 'heritage-trail-guide',
-    version: '1.0.0',
+    version,
     scheme: 'heritagetrails',
     userInterfaceStyle: 'automatic',
-    icon: `${appDirectory}/assets/icons/icon.png`,
-    web: { output: 'single', favicon: `${appDirectory}/assets/icons/favicon.png` },
+    web: { name: `${cy} · ${en}`, output: 'single', favicon: `${appDirectory}/assets/icons/favicon.png` },
     // Heavy screens load through createLazyScreen, which works under both entries.
     plugins: [['expo-router', { asyncRoutes: false, sitemap: false }]],
   };
+  return settings.isWebOnly ? config : addPhoneConfig(config, appDirectory, settings);
 }
