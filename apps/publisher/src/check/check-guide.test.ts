@@ -19,6 +19,7 @@ test('valid content has no problems', async () => {
 
 test.each([
   ['a missing picture', (point) => (point.images[0].file = 'images/gone.jpg'), 'error missing-file'],
+  ['a null byte in a file name', (point) => (point.images[0].file = 'a\0.jpg'), 'error missing-file'],
   ['a missing recording', (point) => (point.audio.cy = 'audio/gone.mp3'), 'error missing-file'],
   [
     'swapped coordinates',

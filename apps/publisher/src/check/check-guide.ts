@@ -6,7 +6,7 @@ import { getRecordingIndexPath } from '../source/layout';
 import { loadGuide } from '../source/load-guide';
 import type { SourceGuide } from '../source/model';
 import { sortProblems, type Problem } from '../source/problem';
-import { checkIds } from './check-ids';
+import { checkIds, checkSameAsReferences } from './check-ids';
 import { checkImages } from './check-images';
 import { checkMaps } from './check-maps';
 import { checkNarration } from './check-narration';
@@ -48,6 +48,8 @@ export async function checkGuide(
     checkSpacing(trail);
   }
   checkIds(guide);
+  // The points of a file with a syntax error are unknown, so references to them cannot be checked.
+  if (problems.every((problem) => problem.code !== 'invalid-yaml')) checkSameAsReferences(guide);
   checkTranslations(guide);
   checkNarration(guide);
   checkImages(guide);

@@ -1,7 +1,7 @@
 import type { SourceGuide } from '../source/model';
 import type { SourceLocation } from '../source/source-location';
 
-/** Ids become file names, so two that differ only in case collide on macOS, Windows and in phone backups. */
+/** Ids become file names, so two that differ only in case collide on macOS and Windows. */
 export function checkUniqueIds(items: { id: string; location: SourceLocation }[], fix: string): void {
   const locationsById = new Map<string, SourceLocation>();
   for (const { id, location } of items) {
@@ -16,7 +16,7 @@ export function checkUniqueIds(items: { id: string; location: SourceLocation }[]
   }
 }
 
-function checkSameAsReferences({ trails }: SourceGuide): void {
+export function checkSameAsReferences({ trails }: SourceGuide): void {
   const walkPoints = trails.filter((trail) => trail.kind === 'walk').flatMap((trail) => trail.points);
   const walkPointIds = new Set(walkPoints.map((point) => point.id));
   for (const trail of trails) {
@@ -47,5 +47,4 @@ export function checkIds(guide: SourceGuide): void {
     guide.trails.flatMap((trail) => trail.points),
     'Give the newer point another id. Printed signs depend on the older one.',
   );
-  checkSameAsReferences(guide);
 }

@@ -1,5 +1,6 @@
 import { LANGUAGES, type Position } from '@trails/content';
 import { calculateDistanceM, calculatePathLengthM, projectOntoRoute, WALKING_SPEED_KMH } from '@trails/walk';
+import { MIN_RADIUS_M } from '../source/limits';
 import type { SourcePoint, SourceTrail } from '../source/model';
 import { ENGLISH_LANGUAGE_NAMES } from './check-translations';
 
@@ -21,7 +22,10 @@ function checkOverlaps(points: LocatedPoint[]): void {
     point.location.getChild('radiusM').reportWarning({
       code: 'overlapping-radii',
       message: `The radius overlaps that of "${overlappedPoint.id}", ${distanceM} m away, so both can trigger at once.`,
-      fix: `Move them apart, or lower "radiusM" until the two add up to ${distanceM} or less.`,
+      fix:
+        distanceM < 2 * MIN_RADIUS_M
+          ? 'Move them apart, or make them one point.'
+          : `Move them apart, or lower "radiusM" until the two add up to ${distanceM} or less.`,
     });
   });
 }

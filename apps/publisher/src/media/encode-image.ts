@@ -1,4 +1,4 @@
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type JpegOptions, type Sharp } from 'sharp';
 import { decodeImage } from './decode-image';
 
 const PICTURE_SIZE_PX = 1600;
@@ -28,10 +28,10 @@ function resizeImage(bytes: Buffer, format: string, sizePx: number): Sharp {
     .flatten({ background: 'white' });
 }
 
-function encodeJpeg(image: Sharp, format: string, quality: number): Promise<Buffer> {
+function encodeJpeg(image: Sharp, format: string, options: JpegOptions): Promise<Buffer> {
   // Chroma subsampling blurs the edges between a drawing's flat colours.
   const chromaSubsampling = format === 'svg' ? '4:4:4' : '4:2:0';
-  return image.jpeg({ quality, chromaSubsampling, mozjpeg: true }).toBuffer();
+  return image.jpeg({ chromaSubsampling, mozjpeg: true, ...options }).toBuffer();
 }
 
 async function encodeThumbnail(image: Sharp, format: string): Promise<Buffer> {
@@ -40,7 +40,7 @@ async function encodeThumbnail(image: Sharp, format: string): Promise<Buffer> {
     return encodeJpeg(
       image.clone().resize(width, height, { fit: 'inside', withoutEnlargement: true }),
       format,
-      quality,
+      { quality },
     );
   }
   for (const setting of THUMBNAIL_SETTINGS) {
@@ -60,7 +60,8 @@ export async function encodePicture(
     .toBuffer({ resolveWithObject: true });
   const image = sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
   return {
-    picture: await encodeJpeg(image.clone(), format, PICTURE_QUALITY),
+    // mozjpeg takes several times as long, and saves little on flat colours.
+    picture: await encodeJpeg(image.clone(), format, { quality: PICTURE_QUALITY, mozjpeg: format !== 'svg' }),
     thumbnail: await encodeThumbnail(image, format),
   };
 }
@@ -73,7 +74,7 @@ export function getMapExtension(format: string): 'png' | 'jpg' {
 export function encodeMapImage(bytes: Buffer, format: string): Promise<Buffer> {
   const image = resizeImage(bytes, format, MAP_SIZE_PX);
   return getMapExtension(format) === 'jpg'
-    ? encodeJpeg(image, format, MAP_QUALITY)
+    ? encodeJpeg(image, format, { quality: MAP_QUALITY })
     : image.png({ palette: true, effort: 1 }).toBuffer();
 }
 

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { UserError } from '../cli/user-error';
 import { MAX_IMAGE_PIXELS } from '../source/limits';
 import { decodeImage } from './decode-image';
+import { estimateImageMemoryMb, runWithinMemoryBudget } from './memory-budget';
 import { findExternalReference, hasTextElement } from './svg';
 
 const PROBE_SIZE_PX = 64;
@@ -44,12 +45,14 @@ async function readImageProperties(bytes: Buffer): Promise<ImageProperties> {
   if (svg !== null) validateSvg(svg);
 
   // Resizing reads every pixel, so it detects a truncated file that has a valid header.
-  const alphaValues = await decodeImage(bytes)
-    .resize(PROBE_SIZE_PX, PROBE_SIZE_PX, { fit: 'inside' })
-    .ensureAlpha()
-    .extractChannel('alpha')
-    .raw()
-    .toBuffer();
+  const alphaValues = await runWithinMemoryBudget(estimateImageMemoryMb(autoOrient), () =>
+    decodeImage(bytes)
+      .resize(PROBE_SIZE_PX, PROBE_SIZE_PX, { fit: 'inside' })
+      .ensureAlpha()
+      .extractChannel('alpha')
+      .raw()
+      .toBuffer(),
+  );
   return {
     format,
     width,

@@ -8,12 +8,14 @@ import { encodeFrame, encodeMapImage, encodePicture } from '../media/encode-imag
 import { calculateFileSha256, calculateSha256 } from '../media/hash';
 import type { AudioProperties } from '../media/inspect-audio';
 import type { ImageProperties } from '../media/inspect-image';
+import { estimateImageMemoryMb, runWithinMemoryBudget } from '../media/memory-budget';
 import { convertWavToMp3 } from '../media/mp3';
 import { hasObject, storeObject } from '../site/object-store';
 import type { BuildCache } from '../source/build-cache';
 import type { SourceFile, SourceMapData } from '../source/model';
 
 const RECORDING_BITRATE_KBPS = 64;
+const MAP_RENDERING_MEMORY_MB = 100;
 
 /** Outputs are cached under the hash that was checked, so they must come from those same bytes. */
 function verifyUnchanged(file: SourceFile, currentSha256: string): void {
@@ -27,6 +29,15 @@ async function readSourceFile(file: SourceFile): Promise<Buffer> {
   const bytes = await readFile(file.absolutePath);
   verifyUnchanged(file, calculateSha256(bytes));
   return bytes;
+}
+
+function convertImage<Output>(
+  file: SourceFile<ImageProperties>,
+  encode: (bytes: Buffer, format: string) => Promise<Output>,
+): Promise<Output> {
+  return runWithinMemoryBudget(estimateImageMemoryMb(file.properties), async () =>
+    encode(await readSourceFile(file), file.properties.format),
+  );
 }
 
 async function encodeAudio(file: SourceFile<AudioProperties>): Promise<Buffer> {
@@ -50,7 +61,7 @@ export class AssetBuilder {
 
   buildPicture(file: SourceFile<ImageProperties>): Promise<{ picture: AssetInfo; thumbnail: AssetInfo }> {
     const encodeAndStore = async () => {
-      const { picture, thumbnail } = await encodePicture(await readSourceFile(file), file.properties.format);
+      const { picture, thumbnail } = await convertImage(file, encodePicture);
       return {
         picture: await storeObject(this.siteDirectory, picture),
         thumbnail: await storeObject(this.siteDirectory, thumbnail),
@@ -68,13 +79,11 @@ export class AssetBuilder {
   }
 
   buildFrame(file: SourceFile<ImageProperties>): Promise<AssetInfo> {
-    return this.buildObject(['frame', file.sha256], async () => encodeFrame(await readSourceFile(file)));
+    return this.buildObject(['frame', file.sha256], () => convertImage(file, encodeFrame));
   }
 
   buildMapImage(file: SourceFile<ImageProperties>): Promise<AssetInfo> {
-    return this.buildObject(['map-image', file.sha256], async () =>
-      encodeMapImage(await readSourceFile(file), file.properties.format),
-    );
+    return this.buildObject(['map-image', file.sha256], () => convertImage(file, encodeMapImage));
   }
 
   buildRenderedMap(
@@ -82,8 +91,10 @@ export class AssetBuilder {
     layout: Pick<RenderMapOptions, 'bounds' | 'routes' | 'pins'>,
   ): Promise<AssetInfo> {
     const credit = [...new Set(Object.values(source?.credit ?? {}))].join(' / ') || undefined;
-    return this.buildObject(['map', MAP_STYLE_VERSION, source?.sha256, layout, credit], async () =>
-      renderMap({ mapData: source && (await source.read()), ...layout, credit }),
+    return this.buildObject(['map', MAP_STYLE_VERSION, source?.sha256, layout, credit], () =>
+      runWithinMemoryBudget(MAP_RENDERING_MEMORY_MB, async () =>
+        renderMap({ mapData: source && (await source.read()), ...layout, credit }),
+      ),
     );
   }
 

@@ -5,16 +5,10 @@ import { getClipName } from '../source/layout';
 import { getPointPositions, type SourceGuide, type SourcePoint, type SourceTrail } from '../source/model';
 import type { AssetBuilder } from './asset-builder';
 import { AssetCollection } from './asset-collection';
+import { compactRoute } from './compact-route';
 import { expandSameAs } from './expand-same-as';
 
-/** Six decimal places of a degree are about 0.1 m. */
-const COORDINATE_DECIMALS = 6;
-
 type TrailJson = ManifestJson['trails'][number];
-
-function roundCoordinate(degrees: number): number {
-  return Number(degrees.toFixed(COORDINATE_DECIMALS));
-}
 
 function buildPoint(
   point: SourcePoint,
@@ -63,7 +57,7 @@ async function buildTrail(trail: SourceTrail, assets: AssetCollection): Promise<
     coverImage: cover ? assets.addImage(cover) : null,
     gallery: trail.gallery.map((image) => assets.addImage(image)),
     lengthKm: Math.round(lengthM) / 1000,
-    route: route.map(({ lat, lng }) => [roundCoordinate(lat), roundCoordinate(lng)]),
+    route: compactRoute(route),
     offlineMapImage: map?.image ?? null,
     offlineMapBounds: map?.bounds ?? null,
     offlineMapCredit: map?.credit ?? {},

@@ -42,7 +42,7 @@ function diagnoseOutsidePath(filePath: string): Diagnosis {
 
 /** Converts a failure to read `filePath` to a diagnosis. Rethrows an error that the user cannot correct. */
 export function diagnoseReadError(error: unknown, filePath: string): Diagnosis {
-  if (hasErrorCode(error, 'ENOENT', 'ENOTDIR')) {
+  if (hasErrorCode(error, 'ENOENT', 'ENOTDIR', 'ERR_INVALID_ARG_VALUE')) {
     const fix = 'Add the file, or correct its name. Capital letters matter.';
     return { code: 'missing-file', message: `${filePath} is missing.`, fix };
   }

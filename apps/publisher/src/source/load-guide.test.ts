@@ -30,6 +30,11 @@ describe('YAML', () => {
     expect(problems).toMatchObject([{ code: 'invalid-yaml', file: 'guide.yaml', line: 3 }]);
   });
 
+  test('a repeated key is an error', async () => {
+    const { problems } = await checkGuideFile('name:\n  cy: A\n  cy: B\n');
+    expect(problems).toMatchObject([{ code: 'invalid-yaml', line: 3 }]);
+  });
+
   test('a misspelt key is an error', async () => {
     const { problems } = await checkGuideFile('name: { cy: A, en: B }\ntaglin: { cy: A, en: B }\n');
     expect(problems).toMatchObject([{ code: 'unknown-field', line: 2 }]);

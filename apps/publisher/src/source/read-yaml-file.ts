@@ -1,4 +1,14 @@
-import { isCollection, isMap, isNode, isScalar, LineCounter, parseDocument, type Document } from 'yaml';
+import {
+  isCollection,
+  isMap,
+  isNode,
+  isScalar,
+  LineCounter,
+  parseDocument,
+  visit,
+  type Document,
+  type Scalar,
+} from 'yaml';
 import type * as z from 'zod';
 import type { ContentReader } from './content-reader';
 import type { Problem } from './problem';
@@ -20,6 +30,20 @@ function findOffset(document: Document, path: FieldPath): number | undefined {
     ? parent.items.find((pair) => isScalar(pair.key) && pair.key.value === key)?.key
     : isCollection(parent) && parent.get(key, true);
   return isNode(node) ? node.range?.[0] : findOffset(document, parentPath);
+}
+
+function findDuplicateKeys(document: Document): Scalar[] {
+  const duplicateKeys: Scalar[] = [];
+  visit(document, {
+    Map(_key, map) {
+      const seenNames = new Set<unknown>();
+      for (const key of map.items.map((pair) => pair.key).filter(isScalar)) {
+        if (seenNames.has(key.value)) duplicateKeys.push(key);
+        seenNames.add(key.value);
+      }
+    },
+  });
+  return duplicateKeys;
 }
 
 function reportSyntaxError(file: string, line: number | null, reason: string, problems: Problem[]): void {
@@ -49,6 +73,8 @@ export function readYamlFile<Schema extends z.ZodType>(
     schema: 'failsafe',
     customTags: ['null'],
     merge: true,
+    // The library's own check takes quadratic time.
+    uniqueKeys: false,
     prettyErrors: false,
     logLevel: 'error',
   });
@@ -56,6 +82,16 @@ export function readYamlFile<Schema extends z.ZodType>(
   const [syntaxError] = document.errors;
   if (syntaxError) {
     reportSyntaxError(file, getLine(syntaxError.pos[0]), syntaxError.message, problems);
+    return null;
+  }
+  const [duplicateKey] = findDuplicateKeys(document);
+  if (duplicateKey) {
+    reportSyntaxError(
+      file,
+      getLine(duplicateKey.range?.[0]),
+      `"${String(duplicateKey.value)}" is repeated`,
+      problems,
+    );
     return null;
   }
 

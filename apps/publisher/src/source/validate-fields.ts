@@ -3,6 +3,8 @@ import type { Diagnosis } from './problem';
 import { SourceLocation, type FieldPath, type SourceDocument } from './source-location';
 
 const MAX_QUOTED_LENGTH = 60;
+/** A file with more invalid fields than this is abandoned after reporting that many. */
+const MAX_INVALID_FIELD_COUNT = 500;
 
 interface InvalidField {
   path: FieldPath;
@@ -65,7 +67,10 @@ export function validateFields<Schema extends z.ZodType>(
   let result = schema.safeParse(input);
   while (!result.success) {
     const invalidFields = result.error.issues.flatMap((issue) => listInvalidFields(input, issue));
-    for (const { path, diagnosis } of invalidFields) location.getChild(...path).reportError(diagnosis);
+    for (const { path, diagnosis } of invalidFields.slice(0, MAX_INVALID_FIELD_COUNT)) {
+      location.getChild(...path).reportError(diagnosis);
+    }
+    if (invalidFields.length > MAX_INVALID_FIELD_COUNT) return null;
     for (const { path } of invalidFields) removedPaths.push(removeField(input, path));
     if (removedPaths.some((path) => path.length === 0)) return null;
     result = schema.safeParse(input);
