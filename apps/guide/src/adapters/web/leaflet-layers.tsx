@@ -30,9 +30,9 @@ export function Tiles({ map, url, maxNativeZoom, onTilesLoad, onTilesError }: Ti
   const reportBatch = useEffectEvent((hasFailed: boolean) => (hasFailed ? onTilesError() : onTilesLoad()));
 
   useEffect(() => {
+    // A batch of tiles has failed if it has more errors than successes.
     let successBalance = 0;
-    // Tile services identify a site by its referrer, which the server's own policy may withhold.
-    const layer = L.tileLayer(url, { maxZoom: MAX_ZOOM, maxNativeZoom, referrerPolicy: 'origin' })
+    const layer = L.tileLayer(url, { maxZoom: MAX_ZOOM, maxNativeZoom })
       .on('loading', () => (successBalance = 0))
       .on('tileload', () => successBalance++)
       .on('tileerror', () => successBalance--)

@@ -55,6 +55,7 @@ export function ExploreScreen() {
             isLabelInline
             role="searchbox"
             label={formatMessage('explore.search')}
+            placeholder={formatMessage('explore.searchPlaceholder')}
             value={query}
             onChangeText={setQuery}
             maxLength={MAX_QUERY_LENGTH}
@@ -100,7 +101,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
     paddingBottom: SPACING.md,
   },
-  stackedMap: { flexGrow: 1, borderTopWidth: 1, borderBottomWidth: 1 },
+  stackedMap: { flexGrow: 1.25, borderTopWidth: 1, borderBottomWidth: 1 },
   sideMap: { position: 'absolute', top: 0, right: 0, bottom: 0, borderTopWidth: 1, borderLeftWidth: 1 },
   list: { flex: 1 },
 });

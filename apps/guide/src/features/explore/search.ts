@@ -87,8 +87,8 @@ export function findSnippet(
     if (matchIndex === -1) continue;
     const startIndex = Math.max(0, matchIndex - SNIPPET_WORDS_BEFORE);
     const endIndex = startIndex + SNIPPET_WORD_COUNT;
-    const excerpt = words.slice(startIndex, endIndex).join(' ');
-    return { value: `${startIndex > 0 ? '…' : ''}${excerpt}${endIndex < words.length ? '…' : ''}`, language };
+    const excerpt = (startIndex > 0 ? '…' : '') + words.slice(startIndex, endIndex).join(' ');
+    return { value: endIndex < words.length ? excerpt.replace(/[.,:;]?$/, '…') : excerpt, language };
   }
   return null;
 }

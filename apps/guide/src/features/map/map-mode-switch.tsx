@@ -1,4 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Layers from 'lucide-react-native/icons/layers';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -45,7 +46,7 @@ function ModeOption({ mode, onSelect }: { mode: MapMode; onSelect(): void }) {
           <Text variant="label">{name}</Text>
           {disabledReason === null && detailText}
         </View>
-        {mode === currentMode && <Icon glyph={Check} color="action" />}
+        <Icon glyph={mode === currentMode ? CircleCheck : Circle} color="action" size={26} />
       </Touchable>
       {/* Outside the disabled control, which is dimmed, so that the reason keeps its contrast. */}
       {disabledReason !== null && <View style={styles.reason}>{detailText}</View>}

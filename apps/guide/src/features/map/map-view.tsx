@@ -24,7 +24,7 @@ import { useMapLines, useUserLocation } from './use-overlays';
 
 const MIN_MAP_HEIGHT = 160;
 
-export interface MapViewProps extends Omit<MarkerOptions, 'onClusterPress'> {
+export interface MapViewProps extends Omit<MarkerOptions, 'onClusterPress' | 'isPreview'> {
   content: MapContent;
   fix?: Fix | null;
   /** If true, the map follows `fix` whenever it is on the map, until the user moves the map. */
@@ -62,7 +62,8 @@ export function MapView({
   });
   const { markers, leaderLines } = useMarkers(content.points, camera, size, {
     ...markerOptions,
-    onClusterPress: isPreview ? undefined : showCluster,
+    onClusterPress: showCluster,
+    isPreview,
   });
   const surfaceProps: MapSurfaceProps = {
     size,

@@ -11,13 +11,14 @@ interface PinGraphicProps {
   number: number;
   isVisited: boolean;
   isNext: boolean;
+  isSmall: boolean;
 }
 
 /** A numbered pin. The next point's pin has a ring. */
-export function PinGraphic({ number, isVisited, isNext }: PinGraphicProps) {
+export function PinGraphic({ number, isVisited, isNext, isSmall }: PinGraphicProps) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.marker, isNext && { backgroundColor: colors.action }]}>
+    <View style={[styles.marker, isSmall && styles.small, isNext && { backgroundColor: colors.action }]}>
       <NumberMarker number={number} isVisited={isVisited} />
     </View>
   );
@@ -57,6 +58,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.round,
   },
+  small: { transform: [{ scale: 0.65 }] },
   cluster: {
     minWidth: MARKER_SIZE - 2,
     height: 32,

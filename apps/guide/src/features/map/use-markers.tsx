@@ -13,8 +13,8 @@ export const UNCLUSTERED_ZOOM = 17;
 /** From this zoom a small group of pins moves apart. Below it, a displaced pin would be streets away. */
 const SPREAD_ZOOM = 13.5;
 const MAX_SPREAD_COUNT = 4;
-/** A denser map has no free space to move pins into. */
-const MAX_SPREAD_POINT_COUNT = 150;
+/** With more points than one trail has, displaced pins would cover the map. */
+const MAX_SPREAD_POINT_COUNT = 30;
 const LAYOUT_ZOOM_STEP = 0.25;
 /** Markers this many points outside the viewport are mounted, so that they are ready for a drag. */
 const OVERSCAN = 200;
@@ -23,8 +23,9 @@ export interface MarkerOptions {
   visitedPointIds: ReadonlySet<string>;
   nextPointId?: string | null;
   onPointPress?: (point: Waypoint) => void;
-  /** Without it, pins never form clusters. */
-  onClusterPress?: (positions: Position[]) => void;
+  onClusterPress: (positions: Position[]) => void;
+  /** A preview has small pins at their true positions, so that they leave its lines visible. */
+  isPreview: boolean;
 }
 
 type Pin = PlacedPin<LocatedWaypoint>;
@@ -49,7 +50,7 @@ function createMarker(
       position: pin.position,
       label: formatMessage('map.cluster', { count }),
       graphic: <ClusterGraphic count={count} />,
-      onPress: () => onClusterPress?.(pin.items),
+      onPress: () => onClusterPress(pin.items),
     };
   }
 
@@ -63,7 +64,9 @@ function createMarker(
     appearanceKey: [point.order, isVisited, isNext].join(),
     position: pin.position,
     label: formatMessage(isVisited ? 'map.pin.visited' : unvisitedLabelKey, labelValues),
-    graphic: <PinGraphic number={point.order} isVisited={isVisited} isNext={isNext} />,
+    graphic: (
+      <PinGraphic number={point.order} isVisited={isVisited} isNext={isNext} isSmall={options.isPreview} />
+    ),
     onPress: onPointPress && (() => onPointPress(point)),
   };
 }
@@ -75,23 +78,25 @@ export function useMarkers(
   size: Size,
   options: MarkerOptions,
 ) {
-  const { visitedPointIds, nextPointId, onPointPress, onClusterPress } = options;
+  const { visitedPointIds, nextPointId, onPointPress, onClusterPress, isPreview } = options;
   const translator = useTranslator();
   // Deferred, so that mounting many markers does not block a gesture.
   const camera = useDeferredValue(latestCamera);
   const zoom = Math.floor(camera.zoom / LAYOUT_ZOOM_STEP) * LAYOUT_ZOOM_STEP;
-  const maxSpreadCount = onClusterPress ? getMaxSpreadCount(zoom, points.length) : Infinity;
 
-  const pins = useMemo(() => {
+  const pins = useMemo((): Pin[] => {
+    if (isPreview)
+      return points.map((item) => ({ type: 'single', item, position: item, isDisplaced: false }));
     const [centre] = points;
+    const maxSpreadCount = getMaxSpreadCount(zoom, points.length);
     const priorityItem = points.find((point) => point.id === nextPointId);
     return centre ? layOutPins(points, { centre, zoom }, { maxSpreadCount, priorityItem }) : [];
-  }, [points, zoom, maxSpreadCount, nextPointId]);
+  }, [points, zoom, isPreview, nextPointId]);
 
   const entries = useMemo(() => {
-    const markerOptions = { visitedPointIds, nextPointId, onPointPress, onClusterPress };
+    const markerOptions = { visitedPointIds, nextPointId, onPointPress, onClusterPress, isPreview };
     return pins.map((pin) => ({ pin, marker: createMarker(pin, markerOptions, translator) }));
-  }, [pins, visitedPointIds, nextPointId, onPointPress, onClusterPress, translator]);
+  }, [pins, visitedPointIds, nextPointId, onPointPress, onClusterPress, isPreview, translator]);
 
   return useMemo(() => {
     const nearbyEntries = entries.filter(({ pin }) => isInViewport(pin.position, camera, size, OVERSCAN));

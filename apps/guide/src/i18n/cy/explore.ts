@@ -3,6 +3,7 @@ import type { Translations } from '../message-types';
 
 export const explore: Translations<typeof english> = {
   'explore.search': 'Chwilio lleoedd',
+  'explore.searchPlaceholder': 'Chwilio',
   'explore.clearSearch': 'Clirio’r chwiliad',
   'explore.resultCount': { two: 'Wedi canfod {count} le', other: 'Wedi canfod {count} lle' },
   'explore.noResults': 'Heb ganfod unrhyw le',

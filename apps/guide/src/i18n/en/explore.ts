@@ -1,5 +1,6 @@
 export const explore = {
   'explore.search': 'Search places',
+  'explore.searchPlaceholder': 'Search',
   'explore.clearSearch': 'Clear the search',
   'explore.resultCount': { one: '{count} place found', other: '{count} places found' },
   'explore.noResults': 'No places found',

@@ -27,12 +27,16 @@ export function GestureArea({ liveCamera, children, ...options }: GestureAreaPro
   /** Sees every touch before a pin does. Returns true to take it from the pin. */
   function captureTouchStart(event: GestureResponderEvent): boolean {
     const touches = readTouches(event);
-    if (touches.length > 1) return true;
+    const isFirstContact = touches.length === event.nativeEvent.changedTouches.length;
+    if (!isFirstContact) {
+      controller.moveTouch(touches, event.nativeEvent.timestamp, options);
+      return true;
+    }
     controller.startTouch(touches, event.nativeEvent.timestamp);
     viewRef.current?.measure((_x, _y, width, height, pageX, pageY) => {
       controller.setViewportCentre({ x: pageX + width / 2, y: pageY + height / 2 });
     });
-    return false;
+    return touches.length > 1;
   }
 
   const endTouch = (event: GestureResponderEvent) =>

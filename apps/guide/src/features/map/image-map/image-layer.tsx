@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MapCamera } from '../../../ports/tile-map';
+import { RetryingImage } from '../../../ui/retrying-image';
 import { useIsOnline } from '../../catalog/use-is-online';
 import { useAssetUri } from '../../downloads/use-asset-uri';
 import { projectBounds } from '../camera';
@@ -13,29 +13,18 @@ const LAYOUT_SIZE = 1024;
 
 const Bitmap = memo(function Bitmap({ image }: { image: MapImage }) {
   const uri = useAssetUri(image.owner, image.path);
-  // A failed image is requested again when the URI or the connection changes.
-  const attemptKey = `${useIsOnline()} ${uri}`;
-  const [failedAttemptKey, setFailedAttemptKey] = useState<string | null>(null);
-  if (uri === undefined || failedAttemptKey === attemptKey) return null;
-  return (
-    <Image
-      source={{ uri }}
-      accessibilityLabel=""
-      contentFit="fill"
-      onError={() => setFailedAttemptKey(attemptKey)}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return <RetryingImage uri={uri} contentFit="fill" isOnline={useIsOnline()} />;
 });
 
-/** Draws a georeferenced image where `camera` sees it. */
-export const ImageLayer = memo(function ImageLayer({
-  image,
-  camera,
-}: {
+interface ImageLayerProps {
   image: MapImage;
   camera: MapCamera;
-}) {
+  /** Fades a magnified overview, so that it does not compete with the detail image above it. */
+  isFaded: boolean;
+}
+
+/** Draws a georeferenced image where `camera` sees it. */
+export const ImageLayer = memo(function ImageLayer({ image, camera, isFaded }: ImageLayerProps) {
   const { x, y, width, height } = projectBounds(image.bounds, camera);
   const transform = [
     { translateX: x },
@@ -44,10 +33,13 @@ export const ImageLayer = memo(function ImageLayer({
     { scaleY: height / LAYOUT_SIZE },
   ];
   return (
-    <View aria-hidden testID="map-image" style={[styles.image, { transform }]}>
+    <View aria-hidden testID="map-image" style={[styles.image, isFaded && styles.faded, { transform }]}>
       <Bitmap image={image} />
     </View>
   );
 });
 
-const styles = StyleSheet.create({ image: { ...createCentredStyle(LAYOUT_SIZE), pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  image: { ...createCentredStyle(LAYOUT_SIZE), pointerEvents: 'none' },
+  faded: { opacity: 0.25 },
+});

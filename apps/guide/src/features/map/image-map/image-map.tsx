@@ -32,8 +32,13 @@ export function ImageMap({ images = [], isInteractive = true, ...surface }: Imag
 
   const layers = (
     <>
-      {images.map((image) => (
-        <ImageLayer key={getAssetDirectory(image.owner)} image={image} camera={camera} />
+      {images.map((image, index) => (
+        <ImageLayer
+          key={getAssetDirectory(image.owner)}
+          image={image}
+          camera={camera}
+          isFaded={index < images.length - 1}
+        />
       ))}
       <LineLayer lines={surface.lines} camera={camera} size={surface.size} />
       <MarkerLayer markers={surface.markers} camera={camera} />
