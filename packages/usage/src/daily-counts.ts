@@ -38,7 +38,7 @@ export async function readDailyCounts(
   databaseUrl: string,
   { from = '-infinity', to = 'infinity' }: { from?: string; to?: string } = {},
 ): Promise<DailyCounts> {
-  const pool = createPool(databaseUrl);
+  const pool = createPool(databaseUrl, { queryTimeoutMs: 0 });
   try {
     const events = await pool.query<DailyEventCount>(READ_EVENTS_SQL, [from, to]);
     const installs = await pool.query<DailyCounts['installs'][number]>(READ_INSTALLS_SQL, [from, to]);

@@ -2,17 +2,19 @@ import { fileURLToPath } from 'node:url';
 import { runner as runMigrations } from 'node-pg-migrate';
 import pg from 'pg';
 
+// Both are shorter than the app's 10 s request timeout, so an unresponsive database gives a 503.
 const CONNECTION_TIMEOUT_MS = 5_000;
 const QUERY_TIMEOUT_MS = 8_000;
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 
-export function createPool(databaseUrl: string): pg.Pool {
+/** A `queryTimeoutMs` of 0 disables the query timeout. */
+export function createPool(databaseUrl: string, { queryTimeoutMs = QUERY_TIMEOUT_MS } = {}): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: 8,
+    max: 7,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    statement_timeout: QUERY_TIMEOUT_MS,
-    query_timeout: QUERY_TIMEOUT_MS,
+    statement_timeout: queryTimeoutMs,
+    query_timeout: queryTimeoutMs,
   });
   // A lost connection emits `error`, which ends the process if nothing listens. The query that was
   // using the connection rejects too, and the pool replaces it.
@@ -22,8 +24,12 @@ export function createPool(databaseUrl: string): pg.Pool {
   return pool;
 }
 
-/** Applies pending migrations. An advisory lock serializes servers that start together. */
-export async function migrateDatabase(pool: pg.Pool): Promise<void> {
+/**
+ * Applies pending migrations. An advisory lock serializes servers that start together. The connection is
+ * not shared, so closing it releases the lock even after a query timeout.
+ */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  const pool = createPool(databaseUrl);
   const client = await pool.connect();
   try {
     await runMigrations({
@@ -36,7 +42,7 @@ export async function migrateDatabase(pool: pg.Pool): Promise<void> {
       log: () => {},
     });
   } finally {
-    // Closing the connection releases the lock even after a query timeout.
-    client.release(true);
+    client.release();
+    await pool.end();
   }
 }

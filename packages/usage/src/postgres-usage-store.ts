@@ -41,7 +41,7 @@ export function createPostgresUsageStore(databaseUrl: string): UsageStore {
 
   async function runAfterMigration(operation: () => Promise<unknown>): Promise<void> {
     try {
-      migration ??= migrateDatabase(pool);
+      migration ??= migrateDatabase(databaseUrl);
       await migration;
       await operation();
     } catch (error) {
