@@ -42,17 +42,27 @@ function convertPickerResult(result: ImagePickerResult | null): PickResult {
   return uri === undefined ? { status: 'cancelled' } : { status: 'picked', uri };
 }
 
+/** True if a photo was picked but could not be read or copied, such as one in iCloud while offline. */
+function isPhotoReadError(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && String(error.code).startsWith('ERR_FAILED_TO_');
+}
+
+/** The system picker needs no permission, so it fails to open only where the device forbids photo access. */
+async function pickPhoto(): Promise<PickResult> {
+  try {
+    return convertPickerResult(
+      await launchImageLibraryAsync({ mediaTypes: 'images', quality: PHOTO_QUALITY }),
+    );
+  } catch (error) {
+    if (isPhotoReadError(error)) throw error;
+    return { status: 'denied' };
+  }
+}
+
 export function createNativeCamera(): Camera {
   return {
     Preview: CameraPreview,
-    // The system picker needs no permission, so it fails only where the device forbids photo access.
-    pickPhoto: () =>
-      launchImageLibraryAsync({ mediaTypes: 'images', quality: PHOTO_QUALITY }).then(
-        convertPickerResult,
-        () => ({
-          status: 'denied',
-        }),
-      ),
+    pickPhoto,
     async recoverPickedPhoto() {
       const result = await getPendingResultAsync();
       return convertPickerResult(result && 'assets' in result ? result : null);
