@@ -58,7 +58,7 @@ export function NextPointStrip({ trail, visitedPointIds }: { trail: Trail; visit
   const { narration } = useServices();
   const { formatMessage } = useTranslator();
   const point = useNextPoint(trail, visitedPointIds);
-  if (!point) {
+  if (visitedPointIds.length === trail.points.length) {
     return (
       <Banner
         tone="success"
@@ -68,6 +68,7 @@ export function NextPointStrip({ trail, visitedPointIds }: { trail: Trail; visit
       />
     );
   }
+  if (!point) return null;
 
   // A point's directions lead on from it, so they apply only to a walker who comes from there.
   const previousPoint = trail.points[trail.points.findIndex(({ id }) => id === point.id) - 1];

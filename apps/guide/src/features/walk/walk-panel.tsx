@@ -1,7 +1,7 @@
 import type { Trail } from '@trails/content';
 import Pause from 'lucide-react-native/icons/pause';
 import RouteOff from 'lucide-react-native/icons/route-off';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslator } from '../../i18n/language-context';
 import { Banner } from '../../ui/banner';
 import { READABLE_COLUMN, SPACING, useTheme } from '../../ui/theme';
@@ -12,10 +12,14 @@ import { TrackingStatus } from './tracking-status';
 import { useIsTracking } from './use-walk';
 import { WalkControls } from './walk-controls';
 
-/** Everything on Trail Walk except the map. With large text, the controls scroll with the rest. */
+/** The window height at 100% text. In a shorter window, the controls scroll with the rest of the panel. */
+const MIN_HEIGHT_FOR_PINNED_CONTROLS = 380;
+
+/** Everything on Trail Walk except the map. */
 export function WalkPanel({ trail, journey }: { trail: Trail; journey: Journey }) {
   const { formatMessage } = useTranslator();
-  const areControlsPinned = useTheme().textScale < 1.5;
+  const areControlsPinned =
+    useWindowDimensions().height / useTheme().textScale >= MIN_HEIGHT_FOR_PINNED_CONTROLS;
   const isTracking = useIsTracking();
   const remainingCount = trail.points.length - journey.visitedPointIds.length;
   const controls = <WalkControls remainingCount={remainingCount} />;

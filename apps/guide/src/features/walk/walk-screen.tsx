@@ -2,10 +2,10 @@ import { selectText, type Trail, type Waypoint } from '@trails/content';
 import { Redirect } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useTranslator } from '../../i18n/language-context';
 import { Screen } from '../../ui/screen';
 import { useTheme } from '../../ui/theme';
-import { useStore } from 'zustand';
 import { TrailMap } from '../map/trail-map';
 import { useServices } from '../services';
 import { useNextPoint } from './use-next-point';
@@ -34,16 +34,18 @@ function WalkMap({ trail, visitedPointIds }: { trail: Trail; visitedPointIds: st
 }
 
 export function WalkScreen() {
-  const { colors } = useTheme();
-  const { language } = useTranslator();
+  const { colors, textScale } = useTheme();
+  const { formatMessage, language } = useTranslator();
   const { width, height } = useWindowDimensions();
   const journey = useJourney();
   const trail = useJourneyTrail();
   if (!journey || !trail) return <Redirect href="/walk/summary" />;
 
   const isLandscape = width > height;
+  // With large text, the language switch leaves no room for a long title.
+  const title = textScale < 1.5 ? selectText(trail.title, language) : formatMessage('walk.summary.title');
   return (
-    <Screen title={selectText(trail.title, language)} hasBackButton isScrollable={false}>
+    <Screen title={title} hasBackButton isScrollable={false}>
       <View style={[styles.fill, isLandscape && styles.row]}>
         <WalkMap trail={trail} visitedPointIds={journey.visitedPointIds} />
         <View

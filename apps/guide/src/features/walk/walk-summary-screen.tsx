@@ -127,5 +127,5 @@ export function WalkSummaryScreen() {
 const styles = StyleSheet.create({
   statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.lg },
   statistic: { flexGrow: 1, maxWidth: '100%' },
-  map: { height: 320, borderRadius: RADIUS.picture, overflow: 'hidden' },
+  map: { height: 440, borderRadius: RADIUS.picture, overflow: 'hidden' },
 });

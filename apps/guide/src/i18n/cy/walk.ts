@@ -59,7 +59,7 @@ export const walk: Translations<typeof english> = {
     'Roeddech yn bell o’r llwybr am hanner awr, felly daeth yr olrhain i ben i arbed eich batri.',
   'walk.screenOn.title': 'Cadwch y sgrin ynghyn',
   'walk.screenOn.browserBody':
-    'Ni all porwr eich olrhain yn y cefndir, felly dim ond tra bo’r dudalen hon yn y golwg y bydd lleoedd yn agor. Mae’r canllaw yn cadw’r sgrin ynghyn yn ystod taith.',
+    'Ni all porwr eich olrhain yn y cefndir, felly dim ond tra bo’r dudalen hon yn y golwg y bydd lleoedd yn agor. Yn ystod taith, mae’r canllaw yn cadw’r sgrin ynghyn os yw eich porwr yn caniatáu hynny.',
   'walk.background.label': 'Olrhain yn y cefndir',
   'walk.background.description':
     'Clywed pob lle â’r sgrin wedi’i diffodd. Dim ond yn ystod taith y mae’n rhedeg.',

@@ -53,7 +53,7 @@ export const walk = {
     'You were far from the route for half an hour, so tracking stopped to save your battery.',
   'walk.screenOn.title': 'Keep the screen on',
   'walk.screenOn.browserBody':
-    'A browser cannot track you in the background, so places open only while this page is showing. The guide keeps the screen awake during a walk.',
+    'A browser cannot track you in the background, so places open only while this page is showing. During a walk, the guide keeps the screen awake if your browser allows it.',
   'walk.background.label': 'Background tracking',
   'walk.background.description': 'Hear each place with the screen off. It only runs during a walk.',
   'walk.background.offerTitle': 'Walk with your phone in your pocket',
