@@ -3,12 +3,11 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { formatProblems, publishGuide, runWithProgress, UserError } from '@trails/publisher';
 import { createPostgresUsageStore, createServer } from '@trails/server';
-import { OFFLINE_COOKIE } from '../stand-ins/offline-cookie';
 import { createMemoryUsageStore } from './memory-usage-store';
+import { dropOfflineRequests } from './offline-requests';
 import { CACHE_DIRECTORY, SAMPLE_DIRECTORY } from './paths';
 
 const DEFAULT_PORT = 3000;
-const CONTENT_PATH_PATTERN = /^\/(manifest\.json|events|v\d+\/)/;
 
 export function parseDevOptions() {
   const { values } = parseArgs({
@@ -47,10 +46,7 @@ export async function startDevServer(
   const { DATABASE_URL, PORT } = process.env;
   const usageStore = DATABASE_URL ? createPostgresUsageStore(DATABASE_URL) : createMemoryUsageStore();
   const server = await createServer({ ...directories, usageStore });
-  server.server.prependListener('request', (request) => {
-    const isOffline = request.headers.cookie?.includes(OFFLINE_COOKIE);
-    if (isOffline && CONTENT_PATH_PATTERN.test(request.url ?? '')) request.socket.destroy();
-  });
+  dropOfflineRequests(server.server);
 
   const port = Number(PORT || DEFAULT_PORT);
   try {

@@ -31,7 +31,12 @@ async function hashSources(variant: WebBuildVariant): Promise<string> {
 }
 
 async function exportWebApp(variant: WebBuildVariant, outputDirectory: string): Promise<void> {
-  const env = { ...EXPO_ENVIRONMENT, NODE_ENV: 'production' as const };
+  const env = {
+    ...EXPO_ENVIRONMENT,
+    APP_WEB_ONLY: '1',
+    EXPO_NO_DOTENV: '1',
+    NODE_ENV: 'production' as const,
+  };
   if (variant === 'production') {
     await runFile('npm', ['run', 'build', '--', '--output-dir', outputDirectory], {
       cwd: APP_DIRECTORY,

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import type { LocationPermission } from '../../apps/guide/src/ports/location';
-import { OFFLINE_COOKIE } from '../stand-ins/offline-cookie';
+import { OFFLINE_COOKIE } from '../server/offline-cookie';
 import type { createDevApp } from './create-dev-app';
 import { DesktopFrame } from './desktop-frame';
 import type { Simulator } from './simulator';

@@ -106,6 +106,8 @@ export function createSimulator(services: Services, location: SimulatedLocation,
     if (current.isLocationRefused !== previous.isLocationRefused) {
       location.setPermission(current.isLocationRefused ? 'blocked' : 'foreground');
     }
+    // On a phone these settings change while the app is hidden, and it reads them again on its return.
+    if (current.position === previous.position) void services.location.refreshAccess();
   });
 
   return {

@@ -16,6 +16,13 @@ export function createAppDriver(page: Page) {
       await answer.waitFor({ state: 'detached' });
     },
 
+    /** Starts a walk from Trail Detail, declining the offers of download and background tracking. */
+    async startWalk() {
+      await getButton('Start walk').click();
+      await page.getByRole('dialog').getByRole('button', { name: 'Start walk' }).click();
+      await getButton('End walk').waitFor();
+    },
+
     openTab: (name: string) => page.getByRole('tab', { name }).click(),
 
     updateSettings: (changes) =>
@@ -37,13 +44,11 @@ export function createAppDriver(page: Page) {
 
     /** Returns the state of the page's audio element. */
     readAudio: () =>
-      page
-        .locator('audio')
-        .evaluate(({ src, currentTime, paused, playbackRate }) => ({
-          src,
-          currentTime,
-          paused,
-          playbackRate,
-        })),
+      page.locator('audio').evaluate(({ src, currentTime, paused, playbackRate }) => ({
+        src,
+        currentTime,
+        paused,
+        playbackRate,
+      })),
   };
 }

@@ -2,6 +2,7 @@ import path from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { createServer } from '@trails/server';
 import { createMemoryUsageStore } from '../../dev/server/memory-usage-store';
+import { dropOfflineRequests } from '../../dev/server/offline-requests';
 import { buildWebApp } from '../../dev/server/web-build';
 import { createAppDriver } from './browser-driver';
 
@@ -17,12 +18,13 @@ export const test = base.extend({
 
   webDirectory: [
     async ({ build }, use) =>
-      use(build === 'dev' ? process.env.TEST_DEV_WEB_DIRECTORY : await buildWebApp(build)),
+      use(process.env[`TEST_${build.toUpperCase()}_WEB_DIRECTORY`] ?? (await buildWebApp(build))),
     { timeout: 900_000 },
   ],
 
   server: async ({ siteDirectory, webDirectory, usageStore }, use) => {
     const server = await createServer({ siteDirectory, webDirectory, usageStore });
+    dropOfflineRequests(server.server);
     const url = await server.listen({ port: 0, host: '127.0.0.1' });
     async function stop() {
       const closed = server.close();

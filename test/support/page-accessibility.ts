@@ -4,6 +4,16 @@ import { expect, type Page } from '@playwright/test';
 const WCAG_22_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const REFLOW_VIEWPORT = { width: 320, height: 640 };
 
+/** Returns axe's WCAG 2.2 AA violations, one line per element. */
+export async function findAccessibilityViolations(page: Page): Promise<string[]> {
+  // Without `preload: false`, axe waits 10 s for audio that loads only when played.
+  const { violations } = await new AxeBuilder({ page })
+    .options({ preload: false })
+    .withTags(WCAG_22_AA_TAGS)
+    .analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
 /** Checks a server-rendered page at 320 px: axe in both colour schemes, and reflow at 200% text. */
 export async function expectAccessiblePage(page: Page): Promise<void> {
   await page.setViewportSize(REFLOW_VIEWPORT);
@@ -11,12 +21,7 @@ export async function expectAccessiblePage(page: Page): Promise<void> {
 
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
-    // Without `preload: false`, axe waits 10 s for audio that loads only when played.
-    const { violations } = await new AxeBuilder({ page })
-      .options({ preload: false })
-      .withTags(WCAG_22_AA_TAGS)
-      .analyze();
-    expect(violations).toEqual([]);
+    expect(await findAccessibilityViolations(page)).toEqual([]);
   }
 
   await page.addStyleTag({ content: 'html { font-size: 200%; }' });
