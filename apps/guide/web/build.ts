@@ -11,7 +11,8 @@ function exportWebApp(outputDirectory: string, hasSourceMaps: boolean): void {
   if (hasSourceMaps) exportArguments.push('--source-maps');
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...exportArguments], {
     cwd: PROJECT_DIRECTORY,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    // `.env` holds the phone builds' server address, and the web app uses its own origin.
+    env: { ...process.env, EXPO_NO_DOTENV: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: 'inherit',
   });
 }
