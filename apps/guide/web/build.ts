@@ -12,7 +12,13 @@ function exportWebApp(outputDirectory: string, hasSourceMaps: boolean): void {
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...exportArguments], {
     cwd: PROJECT_DIRECTORY,
     // `.env` holds the phone builds' server address, and the web app uses its own origin.
-    env: { ...process.env, EXPO_NO_DOTENV: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      APP_WEB_ONLY: '1',
+      EXPO_NO_DOTENV: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
     stdio: 'inherit',
   });
 }

@@ -50,9 +50,10 @@ export function createWebFiles(): Files {
     },
 
     async getFileUri(fileName) {
+      if (objectUrls.has(fileName)) return objectUrls.get(fileName);
       const blob = await readBlob(VERIFIED_STORE_NAME, fileName);
-      if (!blob) return undefined;
-      if (!objectUrls.has(fileName)) objectUrls.set(fileName, URL.createObjectURL(blob));
+      // A concurrent call may have created the URL during the read.
+      if (blob && !objectUrls.has(fileName)) objectUrls.set(fileName, URL.createObjectURL(blob));
       return objectUrls.get(fileName);
     },
 

@@ -77,6 +77,19 @@ test('the last retry restarts a file that does not resume', async () => {
   expect(requests.map(({ rangeStart }) => rangeStart)).toEqual([0, 40, 40, 0]);
 });
 
+test('a body that never ends fails the download', async () => {
+  fixture.downloader.transferFile = async ({ signal, onProgress }) => {
+    for (let receivedBytes = 1000; ; receivedBytes += 1000) {
+      signal.throwIfAborted();
+      onProgress(receivedBytes);
+      await new Promise((resolve) => setTimeout(resolve, 1000));
+    }
+  };
+  await app.downloads.downloadTrail('riverside');
+  await vi.runAllTimersAsync();
+  expect(app.getState().status).toBe('failed');
+});
+
 test('going offline uses no retry', async () => {
   await downloadWithFault(() => {
     app.network.setOnline(false);

@@ -78,5 +78,5 @@ export function DownloadPanel({ trail }: { trail: Trail }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACING.sm, paddingVertical: SPACING.lg, borderTopWidth: 1, borderBottomWidth: 1 },
+  panel: { gap: SPACING.md, paddingVertical: SPACING.lg, borderTopWidth: 1, borderBottomWidth: 1 },
 });

@@ -60,9 +60,10 @@ async function fetchFile(
 ): Promise<void> {
   const { ports, inventory } = context;
   const { fileName } = file;
+  const expectedSize = inventory.getExpectedSize(file);
 
   // The transfer may have finished while the app was not running. Only a known size can prove that.
-  if (inventory.getExpectedSize(file) !== null && (await commitIfValid(context, file))) return;
+  if (expectedSize !== null && (await commitIfValid(context, file))) return;
 
   assertCanSendRequest(context, watchdog);
   const url = ports.content.getAssetUrl(file.owner, file.path);
@@ -71,6 +72,8 @@ async function fetchFile(
     fileName,
     signal: watchdog.signal,
     onProgress(receivedBytes) {
+      // Bytes past the expected size are not progress, so the watchdog aborts a body that never ends.
+      if (expectedSize !== null && receivedBytes > expectedSize) return;
       watchdog.reset();
       inventory.setReceivedSize(fileName, receivedBytes);
       observer.onBytesReceived(fileName, receivedBytes);

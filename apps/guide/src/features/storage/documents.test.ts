@@ -100,6 +100,14 @@ describe.each([
     expect(storage.values.get('list')).toBe(storedText);
   });
 
+  test('an update is saved after another tab has removed the stored text', async () => {
+    const storage = createStorage();
+    const list = await loadList(storage);
+    await createList(storage.openTab()).remove();
+    await list.update(appendItem('b'));
+    expect(await readItems(storage)).toEqual(['b']);
+  });
+
   test('remove deletes the stored text and its replacement', async () => {
     const storage = createStorage();
     await createList(storage).update(appendItem('b'));

@@ -52,6 +52,20 @@ function parseValue<Value>(text: string | undefined, options: DocumentOptions<Va
   }
 }
 
+/**
+ * Runs `operation` on `key`, and again on its replacement if the value is unreadable.
+ * Returns the keys that it ran on, the readable one first.
+ */
+async function runOnReadableKey(key: string, operation: (key: string) => Promise<void>): Promise<string[]> {
+  try {
+    await operation(key);
+    return [key];
+  } catch (error) {
+    if (!(error instanceof UnreadableValueError)) throw error;
+    return [...(await runOnReadableKey(REPLACEMENT_KEY_PREFIX + key, operation)), key];
+  }
+}
+
 function createDocument<Value>(
   { storage, onSaveError }: DocumentsDependencies,
   options: DocumentOptions<Value>,
@@ -61,24 +75,9 @@ function createDocument<Value>(
   /** `state` is always `storedText` with these updaters applied. */
   const unsavedUpdaters: ((value: Value) => Value)[] = [];
   let storedText: string | undefined;
-  let activeKey = options.key;
-  let unreadableKeys: string[] = [];
-  let hasReadFailed = false;
-
-  /** Runs `operation`, and again on the next replacement key whenever it finds an unreadable value. */
-  async function runOnReadableKey(operation: () => Promise<void>): Promise<void> {
-    try {
-      await operation();
-    } catch (error) {
-      if (!(error instanceof UnreadableValueError)) throw error;
-      unreadableKeys.push(activeKey);
-      activeKey = REPLACEMENT_KEY_PREFIX + activeKey;
-      await runOnReadableKey(operation);
-    }
-  }
+  let isUnreadable = false;
 
   function rebaseState(text: string | undefined): void {
-    hasReadFailed = false;
     if (text === storedText) return;
     const storedValue = parseValue(text, options);
     storedText = text;
@@ -88,30 +87,29 @@ function createDocument<Value>(
     );
   }
 
-  async function readValue(): Promise<void> {
-    rebaseState(await storage.read(activeKey));
+  async function readValue(key: string): Promise<void> {
+    rebaseState(await storage.read(key));
   }
 
-  async function writeValue(): Promise<void> {
+  async function writeValue(key: string): Promise<void> {
     if (unsavedUpdaters.length === 0) return;
     let newText = '';
     let savedUpdaterCount = 0;
-    await storage.update(activeKey, (currentText) => {
+    await storage.update(key, (currentText) => {
       rebaseState(currentText);
       savedUpdaterCount = unsavedUpdaters.length;
       newText = JSON.stringify({ formatVersion: options.formatVersion, data: state.getState() });
       return newText;
     });
     storedText = newText;
+    isUnreadable = false;
     unsavedUpdaters.splice(0, savedUpdaterCount);
   }
 
   async function deleteValue(): Promise<void> {
-    await runOnReadableKey(readValue);
-    for (const key of [...unreadableKeys, activeKey].reverse()) await storage.remove(key);
-    activeKey = options.key;
-    unreadableKeys = [];
+    for (const key of await runOnReadableKey(options.key, readValue)) await storage.remove(key);
     storedText = undefined;
+    isUnreadable = false;
   }
 
   function applyUpdater(updater: (value: Value) => Value): void {
@@ -120,17 +118,20 @@ function createDocument<Value>(
     state.setState(value, true);
   }
 
-  async function load(): Promise<void> {
-    try {
-      await mutex.runExclusive(() => runOnReadableKey(readValue));
-    } catch {
-      hasReadFailed = true;
-    }
+  function load(): Promise<void> {
+    return mutex.runExclusive(async () => {
+      try {
+        const [readableKey] = await runOnReadableKey(options.key, readValue);
+        isUnreadable = readableKey !== options.key && storedText === undefined;
+      } catch {
+        isUnreadable = true;
+      }
+    });
   }
 
   function update(updater: (value: Value) => Value): Promise<void> {
     applyUpdater(updater);
-    return mutex.runExclusive(() => runOnReadableKey(writeValue)).catch(onSaveError);
+    return mutex.runExclusive(() => runOnReadableKey(options.key, writeValue)).catch(onSaveError);
   }
 
   function remove(): Promise<void> {
@@ -147,7 +148,7 @@ function createDocument<Value>(
   }
 
   storage.subscribe((key) => {
-    if (key === activeKey) void load();
+    if (key.replaceAll(REPLACEMENT_KEY_PREFIX, '') === options.key) void load();
   });
 
   return {
@@ -156,7 +157,7 @@ function createDocument<Value>(
     update,
     remove,
     hasUnsavedChanges: () => unsavedUpdaters.length > 0,
-    isUnreadable: () => hasReadFailed || (unreadableKeys.length > 0 && storedText === undefined),
+    isUnreadable: () => isUnreadable,
   };
 }
 

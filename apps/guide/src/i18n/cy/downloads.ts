@@ -12,7 +12,7 @@ export const downloads: Translations<typeof english> = {
   'downloads.status.incomplete': 'Lawrlwythiad anghyflawn',
   'downloads.status.withdrawn': 'Wedi’i dynnu’n ôl',
 
-  'downloads.download': 'Lawrlwytho i’w ddefnyddio all-lein',
+  'downloads.download': 'Lawrlwytho’r llwybr',
   'downloads.update': 'Diweddaru',
   'downloads.updateAll': 'Diweddaru pob un',
   'downloads.cancel': 'Canslo’r lawrlwytho',
@@ -47,11 +47,11 @@ export const downloads: Translations<typeof english> = {
   'downloads.updates.noNewFiles': 'Does dim sain na llun newydd i’w lawrlwytho.',
 
   'downloads.delete': 'Dileu’r lawrlwythiad',
-  'downloads.delete.title': 'Dileu’r lawrlwythiad hwn?',
+  'downloads.delete.title': 'Dileu’r copi all-lein hwn?',
   'downloads.delete.message':
     'Bydd angen signal arnoch i glywed y llwybr hwn. Cedwir y lleoedd rydych wedi ymweld â nhw.',
   'downloads.deleteAll': 'Dileu pob lawrlwythiad',
-  'downloads.deleteAll.title': 'Dileu pob lawrlwythiad?',
+  'downloads.deleteAll.title': 'Dileu pob copi all-lein?',
   'downloads.deleteAll.message':
     'Bydd angen signal arnoch i glywed y llwybrau. Cedwir eich cardiau post a’r lleoedd rydych wedi ymweld â nhw.',
 
