@@ -20,6 +20,7 @@ export type PickResult = { status: 'picked'; uri: string } | { status: 'cancelle
 export interface Camera {
   /** Asks for permission when it mounts, fills its parent, and holds the camera until it unmounts. */
   Preview: ComponentType<CameraPreviewProps>;
+  /** Rejects if the picked photo cannot be read. */
   pickPhoto(): Promise<PickResult>;
   /** Returns a photo that was picked while the system recreated the app, if any. */
   recoverPickedPhoto(): Promise<PickResult>;

@@ -1,6 +1,7 @@
-import { Stack, useSegments } from 'expo-router';
+import { SplashScreen, Stack, useSegments } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useAppOpenEvent } from '../features/analytics/use-app-open-event';
@@ -23,6 +24,8 @@ function MainNavigator() {
       <Stack
         screenOptions={{
           headerShown: false,
+          // From iOS 26, any rightward drag would go back, even one on the map or the seek bar.
+          fullScreenGestureEnabled: false,
           animation: reduceMotion ? 'none' : 'default',
           contentStyle: { backgroundColor: colors.background },
         }}
@@ -41,8 +44,11 @@ export function RootLayout() {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const StepScreen = STEP_SCREENS[useSetting('onboardingStep')];
   usePreloadedScreens();
+  useEffect(() => SplashScreen.hide(), []);
   return (
-    <View
+    <KeyboardAvoidingView
+      // An edge-to-edge Android window does not resize for the keyboard. On iOS each scroll view adjusts itself.
+      behavior={Platform.OS === 'android' ? 'padding' : undefined}
       style={{
         flex: 1,
         backgroundColor: colors.background,
@@ -54,6 +60,6 @@ export function RootLayout() {
       <StatusBar style="auto" />
       <StepScreen />
       <View style={{ height: bottom, backgroundColor: colors.surface }} />
-    </View>
+    </KeyboardAvoidingView>
   );
 }

@@ -1,10 +1,11 @@
 import { useId, useLayoutEffect, type ReactNode } from 'react';
-import { Modal, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { ModalLayer } from './modal-layer';
 import { SPACING, useTheme } from './theme';
 
-/** The ids of mounted overlays, oldest first. iOS presents one modal at a time, so the others wait. */
+/** The ids of mounted overlays, oldest first. Only the first shows, and the others wait. */
 const useOverlayQueue = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 interface OverlayProps {
@@ -33,14 +34,7 @@ export function Overlay({ label, justifyContent, onClose, children }: OverlayPro
     paddingRight: insets.right,
   };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={label} onClose={onClose}>
       <View onAccessibilityEscape={onClose} style={[{ flex: 1, justifyContent }, padding]}>
         <View
           aria-hidden
@@ -50,6 +44,6 @@ export function Overlay({ label, justifyContent, onClose, children }: OverlayPro
         />
         {children}
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type KeyboardEvent } from 'react';
+import { useRef, useState, type KeyboardEvent } from 'react';
 import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useTranslator } from '../../i18n/language-context';
 import { Text } from '../../ui/text';
@@ -25,12 +25,14 @@ export function SeekBar({ positionSec, durationSec, onSeek }: SeekBarProps) {
   const { formatMessage } = useTranslator();
   const [width, setWidth] = useState(1);
   const [draggedSec, setDraggedSec] = useState<number | null>(null);
+  const leftPageX = useRef(0);
   const shownSec = Math.min(draggedSec ?? positionSec, durationSec);
   const percent = durationSec > 0 ? (shownSec / durationSec) * 100 : 0;
   const times = { position: formatClockTime(shownSec), duration: formatClockTime(durationSec) };
 
+  // During a drag, Android measures `locationX` from whichever view is under the finger.
   const getTouchedSec = ({ nativeEvent }: GestureResponderEvent) =>
-    Math.min(Math.max(nativeEvent.locationX / width, 0), 1) * durationSec;
+    Math.min(Math.max((nativeEvent.pageX - leftPageX.current) / width, 0), 1) * durationSec;
 
   function handleKeyDown(event: KeyboardEvent): void {
     const stepSec = KEY_STEPS_SEC[event.key];
@@ -60,6 +62,9 @@ export function SeekBar({ positionSec, durationSec, onSeek }: SeekBarProps) {
         {...keyboardProps}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => durationSec > 0}
+        onResponderGrant={({ nativeEvent }) => {
+          leftPageX.current = nativeEvent.pageX - nativeEvent.locationX;
+        }}
         onResponderTerminationRequest={() => false}
         onResponderMove={(event) => setDraggedSec(getTouchedSec(event))}
         onResponderTerminate={() => setDraggedSec(null)}

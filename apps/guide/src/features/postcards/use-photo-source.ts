@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { CameraFacing, PickResult } from '../../ports/camera';
 import { useServices } from '../services';
+import { useTask } from '../toasts/use-task';
 
 /** The editor's photo, and the state of the camera and photo library that it comes from. */
 export function usePhotoSource() {
@@ -9,6 +10,7 @@ export function usePhotoSource() {
   const [facing, setFacing] = useState<CameraFacing>('front');
   const [cameraStatus, setCameraStatus] = useState<'starting' | 'ready' | 'unavailable'>('starting');
   const [isLibraryDenied, setIsLibraryDenied] = useState(false);
+  const picking = useTask('postcards.loadFailed');
 
   const handlePickResult = useCallback((result: PickResult) => {
     setIsLibraryDenied(result.status === 'denied');
@@ -32,7 +34,7 @@ export function usePhotoSource() {
     handleCameraReady: useCallback(() => setCameraStatus('ready'), []),
     handleCameraUnavailable: useCallback(() => setCameraStatus('unavailable'), []),
     flipCamera: () => setFacing(facing === 'front' ? 'back' : 'front'),
-    pickPhoto: async () => handlePickResult(await camera.pickPhoto()),
+    pickPhoto: () => picking.runTask(() => camera.pickPhoto().then(handlePickResult)),
     restartCamera() {
       setPhotoUri(null);
       setCameraStatus('starting');
