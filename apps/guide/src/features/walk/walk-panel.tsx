@@ -17,9 +17,9 @@ const MIN_HEIGHT_FOR_PINNED_CONTROLS = 380;
 
 /** Everything on Trail Walk except the map. */
 export function WalkPanel({ trail, journey }: { trail: Trail; journey: Journey }) {
+  const { colors, textScale } = useTheme();
   const { formatMessage } = useTranslator();
-  const areControlsPinned =
-    useWindowDimensions().height / useTheme().textScale >= MIN_HEIGHT_FOR_PINNED_CONTROLS;
+  const areControlsPinned = useWindowDimensions().height / textScale >= MIN_HEIGHT_FOR_PINNED_CONTROLS;
   const isTracking = useIsTracking();
   const remainingCount = trail.points.length - journey.visitedPointIds.length;
   const controls = <WalkControls remainingCount={remainingCount} />;
@@ -49,7 +49,9 @@ export function WalkPanel({ trail, journey }: { trail: Trail; journey: Journey }
         </View>
         {!areControlsPinned && controls}
       </ScrollView>
-      {areControlsPinned && <View style={styles.pinnedControls}>{controls}</View>}
+      {areControlsPinned && (
+        <View style={[styles.pinnedControls, { borderColor: colors.divider }]}>{controls}</View>
+      )}
     </>
   );
 }
@@ -62,5 +64,10 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.sm,
   },
-  pinnedControls: { ...READABLE_COLUMN, paddingHorizontal: SPACING.margin, paddingBottom: SPACING.md },
+  pinnedControls: {
+    ...READABLE_COLUMN,
+    paddingHorizontal: SPACING.margin,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+  },
 });
