@@ -61,7 +61,7 @@ export function PostcardScreen() {
         <ConfirmDialog
           title={formatMessage('postcards.delete.title')}
           message={formatMessage('postcards.delete.body')}
-          confirmLabel={formatMessage('common.delete')}
+          confirmLabel={formatMessage('postcards.delete.confirm')}
           isDestructive
           onConfirm={() =>
             deletion.runTask(async () => {

@@ -34,5 +34,6 @@ export const postcards: Translations<typeof english> = {
   'postcards.shareFailed': 'Methwyd â rhannu’r cerdyn post.',
   'postcards.delete.title': 'Dileu’r cerdyn post hwn?',
   'postcards.delete.body': 'Caiff ei lun ei ddileu o’r ddyfais hon.',
+  'postcards.delete.confirm': 'Dileu’r cerdyn post',
   'postcards.deleteFailed': 'Methwyd â dileu’r cerdyn post.',
 };

@@ -30,5 +30,6 @@ export const postcards = {
   'postcards.shareFailed': 'The postcard could not be shared.',
   'postcards.delete.title': 'Delete this postcard?',
   'postcards.delete.body': 'Its picture is removed from this device.',
+  'postcards.delete.confirm': 'Delete postcard',
   'postcards.deleteFailed': 'The postcard could not be deleted.',
 } as const;
