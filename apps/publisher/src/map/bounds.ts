@@ -1,4 +1,4 @@
-import type { Bounds, Position } from '@trails/content';
+import { calculateExtent, type Bounds, type Position } from '@trails/content';
 import { applyOffset, calculateOffset } from '@trails/walk';
 
 const MARGIN_FRACTION = 0.32;
@@ -8,18 +8,6 @@ const MAX_MARGIN_M = 3000;
 const MIN_ASPECT_RATIO = 0.75;
 const MAX_ASPECT_RATIO = 1;
 const DEGREE_DECIMALS = 6;
-
-/** Returns the smallest bounds that contain `positions`. */
-export function calculateExtent(positions: Iterable<Position>): Bounds {
-  const extent = { n: -Infinity, s: Infinity, e: -Infinity, w: Infinity };
-  for (const { lat, lng } of positions) {
-    extent.n = Math.max(extent.n, lat);
-    extent.s = Math.min(extent.s, lat);
-    extent.e = Math.max(extent.e, lng);
-    extent.w = Math.min(extent.w, lng);
-  }
-  return extent;
-}
 
 /** Returns the centre of `bounds`, and its size on the ground measured through that centre. */
 export function measureBounds({ n, s, e, w }: Bounds): { centre: Position; widthM: number; heightM: number } {

@@ -1,4 +1,4 @@
-import type { Bounds, Position } from '@trails/content';
+import { isWithinBounds, type Bounds, type Position } from '@trails/content';
 
 export type AreaKind =
   | 'builtUp'
@@ -70,7 +70,5 @@ export function findUncoveredPositions<Item extends Position>(
   { extent }: MapData,
   positions: Item[],
 ): Item[] {
-  return positions.filter(
-    ({ lat, lng }) => lat > extent.n || lat < extent.s || lng > extent.e || lng < extent.w,
-  );
+  return positions.filter((position) => !isWithinBounds(position, extent));
 }

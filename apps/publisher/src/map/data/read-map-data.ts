@@ -1,8 +1,7 @@
 import { statSync } from 'node:fs';
 import { extname } from 'node:path';
-import type { Position } from '@trails/content';
+import { calculateExtent, type Position } from '@trails/content';
 import { UserError } from '../../cli/user-error';
-import { calculateExtent } from '../bounds';
 import type { MapData, MapFeatures } from '../map-data';
 import { readGeoJson } from './read-geojson';
 import { readOsm } from './read-osm';

@@ -1,6 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Position } from '@trails/content';
-import { calculateExtent } from '../bounds';
+import { calculateExtent, type Position } from '@trails/content';
 import {
   OPENSTREETMAP_CREDIT,
   type AreaFeature,
