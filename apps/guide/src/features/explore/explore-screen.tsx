@@ -19,13 +19,15 @@ import { useSearchIndex } from './use-search-index';
 const MAX_QUERY_LENGTH = 100;
 /** From this window width, the list is beside the map instead of below it. */
 const MIN_SIDE_BY_SIDE_WIDTH = 560;
+/** A shorter window, at 100% text, has room for only the map or only the list. */
+const MIN_STACKED_HEIGHT = 380;
 const LIST_WIDTH_FRACTION = 0.42;
 const MAX_LIST_WIDTH = 420;
 
 export function ExploreScreen() {
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
   const { formatMessage } = useTranslator();
-  const windowWidth = useWindowDimensions().width;
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const trails = useTrails();
   const places = useMemo(() => listPlaces(trails), [trails]);
   const searchIndex = useSearchIndex(places);
@@ -47,6 +49,7 @@ export function ExploreScreen() {
   const columnStyle = isSideBySide && { width: listWidth };
   const mapStyle = isSideBySide ? [styles.sideMap, { left: listWidth }] : styles.stackedMap;
   const isMapHidden = !isSideBySide && (isMapCollapsed || searchedQuery !== '');
+  const isListHidden = !isSideBySide && !isMapHidden && windowHeight < MIN_STACKED_HEIGHT * textScale;
   return (
     <Screen title={title} isScrollable={false}>
       <View style={[styles.searchBar, columnStyle]}>
@@ -70,7 +73,7 @@ export function ExploreScreen() {
         {query === '' && !isSideBySide && (
           <IconButton
             icon={isMapCollapsed ? MapIcon : List}
-            label={formatMessage(isMapCollapsed ? 'explore.showMap' : 'explore.hideMap')}
+            label={formatMessage(isMapCollapsed ? 'explore.showMap' : 'explore.showList')}
             onPress={() => setIsMapCollapsed(!isMapCollapsed)}
           />
         )}
@@ -79,7 +82,7 @@ export function ExploreScreen() {
       <View style={[mapStyle, { borderColor: colors.divider }, isMapHidden && styles.hidden]}>
         <ExploreMap trails={trails} places={places} />
       </View>
-      <View style={[styles.list, columnStyle]}>
+      <View style={[styles.fill, columnStyle, isListHidden && styles.hidden]}>
         {searchedQuery === '' ? (
           <NearbyList places={places} />
         ) : (
@@ -101,7 +104,14 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
     paddingBottom: SPACING.md,
   },
-  stackedMap: { flexGrow: 1.25, borderTopWidth: 1, borderBottomWidth: 1 },
-  sideMap: { position: 'absolute', top: 0, right: 0, bottom: 0, borderTopWidth: 1, borderLeftWidth: 1 },
-  list: { flex: 1 },
+  stackedMap: { flexGrow: 1.25, flexShrink: 1, overflow: 'hidden', borderTopWidth: 1, borderBottomWidth: 1 },
+  sideMap: {
+    position: 'absolute',
+    overflow: 'hidden',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    borderTopWidth: 1,
+    borderLeftWidth: 1,
+  },
 });

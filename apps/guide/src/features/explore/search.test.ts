@@ -64,3 +64,7 @@ test('a snippet from the other language carries that language', () => {
     language: 'cy',
   });
 });
+
+test('a place that matches by its title has no snippet', () => {
+  expect(findSnippet(points[0], parseQuery('olwyn'), 'cy')).toBeNull();
+});

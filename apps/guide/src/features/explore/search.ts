@@ -73,16 +73,20 @@ export function searchPlaces(index: IndexedPlace[], terms: SearchTerm[], appLang
     .map(({ place }) => place);
 }
 
-/** Returns the words around the first match in the point's transcripts, or null if they have none. */
+/** Returns the transcript's words around the first term that the title lacks, or null if there is none. */
 export function findSnippet(
   point: Waypoint,
   terms: SearchTerm[],
   appLanguage: Language,
 ): { value: string; language: Language } | null {
+  const title = normalizeText(point.title[appLanguage] ?? '');
+  const otherTerms = terms.filter((term) => findMatch(title, appLanguage, term) === null);
+  if (otherTerms.length === 0) return null;
+
   for (const language of [appLanguage, getOtherLanguage(appLanguage)]) {
     const words = convertMarkdownToText(point.transcript[language] ?? '').split(/\s+/);
     const matchIndex = words.findIndex((word) =>
-      terms.some((term) => findMatch(normalizeText(word), language, term)),
+      otherTerms.some((term) => findMatch(normalizeText(word), language, term)),
     );
     if (matchIndex === -1) continue;
     const startIndex = Math.max(0, matchIndex - SNIPPET_WORDS_BEFORE);

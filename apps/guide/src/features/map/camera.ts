@@ -1,7 +1,6 @@
-import type { Bounds, Position } from '@trails/content';
+import { isWithinBounds, type Bounds, type Position } from '@trails/content';
 import { applyOffset, calculateOffset, interpolatePosition } from '@trails/walk';
 import { MAX_ZOOM, type CameraLimits, type MapCamera, type Size } from '../../ports/tile-map';
-import { isWithinBounds } from './bounds';
 
 const WORLD_WIDTH_AT_ZOOM_0 = 256;
 

@@ -1,4 +1,4 @@
-import type { Bounds, Position } from '@trails/content';
+import { isWithinBounds, type Bounds, type Position } from '@trails/content';
 import { calculateDistanceM } from '@trails/walk';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { memo, useLayoutEffect, useRef, type RefObject } from 'react';
@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../i18n/language-context';
 import { SPACING } from '../../ui/theme';
 import { useServices } from '../services';
-import { isWithinBounds } from './bounds';
 import { clampPosition } from './camera';
 import { ControlButton, ControlGroup } from './control-button';
 import type { CameraActions } from './use-map-camera';

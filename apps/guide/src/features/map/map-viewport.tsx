@@ -3,6 +3,7 @@ import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTranslator } from '../../i18n/language-context';
 import { ThemeContext } from '../../ui/theme';
 import { useMapTheme } from './map-theme';
+import { suppressDragClicks } from './suppress-drag-clicks';
 import type { CameraActions } from './use-map-camera';
 
 const KEY_COMMANDS: Partial<Record<string, (actions: CameraActions) => void>> = {
@@ -43,6 +44,7 @@ export function MapViewport({ backgroundColor, actions, children }: MapViewportP
   const { formatMessage } = useTranslator();
   return (
     <View
+      ref={suppressDragClicks}
       role="group"
       aria-label={formatMessage('map.label')}
       {...(actions && getKeyboardProps(actions))}

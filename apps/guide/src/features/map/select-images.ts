@@ -1,5 +1,5 @@
+import { isWithinBounds } from '@trails/content';
 import type { MapCamera } from '../../ports/tile-map';
-import { isWithinBounds } from './bounds';
 import { projectBounds } from './camera';
 import type { MapContent, MapImage } from './map-content';
 

@@ -1,8 +1,7 @@
-import type { Bounds, Position } from '@trails/content';
+import { calculateExtent, isWithinBounds, type Bounds, type Position } from '@trails/content';
 import { applyOffset } from '@trails/walk';
 import { useCallback, useMemo, useState } from 'react';
 import type { CameraLimits, MapCamera, Size } from '../../ports/tile-map';
-import { calculateExtent, isWithinBounds } from './bounds';
 import {
   constrainCamera,
   fitCamera,
@@ -16,7 +15,7 @@ import { UNCLUSTERED_ZOOM } from './use-markers';
 
 const WORLD_LIMITS: CameraLimits = { bounds: { n: 85, s: -85, e: 180, w: -180 }, minZoom: 3 };
 const MAX_OVERVIEW_ZOOM = 17;
-const MIN_FOLLOW_ZOOM = 15;
+const MIN_FOLLOW_ZOOM = 15.5;
 /** Keeps a walker who is near the route on a map that has no image. */
 const MIN_CONTENT_MARGIN_M = 100;
 /** As fractions of the viewport's shorter side. */

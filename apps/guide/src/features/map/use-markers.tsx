@@ -10,11 +10,15 @@ import { layOutPins, type PlacedPin } from './pin-layout';
 
 /** From this zoom there are no clusters, so that points at the same position can be told apart. */
 export const UNCLUSTERED_ZOOM = 17;
-/** From this zoom a small group of pins moves apart. Below it, a displaced pin would be streets away. */
-const SPREAD_ZOOM = 13.5;
-const MAX_SPREAD_COUNT = 4;
-/** With more points than one trail has, displaced pins would cover the map. */
-const MAX_SPREAD_POINT_COUNT = 30;
+/**
+ * How many overlapping pins move apart instead of forming a cluster; the first matching rule applies. In a
+ * wide view a displaced pin would be streets away, and a crowded map has no free space to move it into.
+ */
+const SPREAD_RULES = [
+  { minZoom: UNCLUSTERED_ZOOM, maxPointCount: Infinity, maxSpreadCount: Infinity },
+  { minZoom: 13.5, maxPointCount: 30, maxSpreadCount: 4 },
+  { minZoom: 15, maxPointCount: 150, maxSpreadCount: 2 },
+];
 const LAYOUT_ZOOM_STEP = 0.25;
 /** Markers this many points outside the viewport are mounted, so that they are ready for a drag. */
 const OVERSCAN = 200;
@@ -31,8 +35,10 @@ export interface MarkerOptions {
 type Pin = PlacedPin<LocatedWaypoint>;
 
 function getMaxSpreadCount(zoom: number, pointCount: number): number {
-  if (zoom >= UNCLUSTERED_ZOOM) return Infinity;
-  return zoom >= SPREAD_ZOOM && pointCount <= MAX_SPREAD_POINT_COUNT ? MAX_SPREAD_COUNT : 1;
+  const rule = SPREAD_RULES.find(
+    ({ minZoom, maxPointCount }) => zoom >= minZoom && pointCount <= maxPointCount,
+  );
+  return rule?.maxSpreadCount ?? 1;
 }
 
 function createMarker(

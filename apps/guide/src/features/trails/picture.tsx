@@ -1,10 +1,9 @@
 import { selectTranslation, type AssetOwner } from '@trails/content';
-import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLanguageSelection } from '../../i18n/language-context';
 import { Icon } from '../../ui/icon';
+import { RetryingImage } from '../../ui/retrying-image';
 import { getLanguageProps } from '../../ui/text';
 import { RADIUS, useTheme } from '../../ui/theme';
 import { useIsOnline } from '../catalog/use-is-online';
@@ -20,26 +19,11 @@ interface PictureProps {
   isDecorative?: boolean;
 }
 
-function ImageLayer({ uri, contentFit }: { uri: string | undefined; contentFit: 'cover' | 'contain' }) {
-  // A failed image is requested again when the URI or the connection changes.
-  const attemptKey = `${useIsOnline()} ${uri}`;
-  const [failedAttemptKey, setFailedAttemptKey] = useState<string | null>(null);
-  if (uri === undefined || failedAttemptKey === attemptKey) return null;
-  return (
-    <Image
-      source={{ uri }}
-      accessibilityLabel=""
-      contentFit={contentFit}
-      onError={() => setFailedAttemptKey(attemptKey)}
-      style={StyleSheet.absoluteFill}
-    />
-  );
-}
-
 /** A picture from the download if it is stored, else from the server. Its thumbnail shows while it loads. */
 export function Picture({ owner, path, variant, aspectRatio = 3 / 2, isDecorative = false }: PictureProps) {
   const { colors } = useTheme();
   const { language } = useLanguageSelection();
+  const isOnline = useIsOnline();
   const info = owner.imageInfo[path];
   const thumbnailPath = info?.thumbnail ?? null;
   const thumbnailUri = useAssetUri(owner, thumbnailPath);
@@ -58,8 +42,8 @@ export function Picture({ owner, path, variant, aspectRatio = 3 / 2, isDecorativ
       style={[styles.frame, { aspectRatio, backgroundColor: colors.surfaceSunken }]}
     >
       <Icon glyph={ImageIcon} color="border" />
-      <ImageLayer uri={thumbnailUri} contentFit={contentFit} />
-      <ImageLayer uri={fullUri} contentFit={contentFit} />
+      <RetryingImage uri={thumbnailUri} contentFit={contentFit} isOnline={isOnline} />
+      <RetryingImage uri={fullUri} contentFit={contentFit} isOnline={isOnline} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { selectText, type Trail, type Waypoint } from '@trails/content';
+import { selectText, type Language, type Trail, type Waypoint } from '@trails/content';
 import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../i18n/language-context';
 import { LocalizedText } from '../../ui/localized-text';
@@ -15,10 +15,20 @@ interface PointRowProps {
   isVisited: boolean;
   isHighlighted?: boolean;
   detail?: string;
+  /** Defaults to the app's language. */
+  detailLanguage?: Language;
   onPress(): void;
 }
 
-export function PointRow({ trail, point, isVisited, isHighlighted = false, detail, onPress }: PointRowProps) {
+export function PointRow({
+  trail,
+  point,
+  isVisited,
+  isHighlighted = false,
+  detail,
+  detailLanguage,
+  onPress,
+}: PointRowProps) {
   const { colors, textScale } = useTheme();
   const { formatMessage, language } = useTranslator();
   const title = getPointTitle(point);
@@ -35,7 +45,7 @@ export function PointRow({ trail, point, isVisited, isHighlighted = false, detai
       <View style={styles.text}>
         <LocalizedText value={title} variant="label" color={isHighlighted ? 'action' : 'text'} />
         {detail !== undefined && (
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" language={detailLanguage}>
             {detail}
           </Text>
         )}

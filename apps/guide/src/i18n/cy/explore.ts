@@ -11,6 +11,6 @@ export const explore: Translations<typeof english> = {
   'explore.nearby': 'Gerllaw',
   'explore.locating': 'Wrthi’n dod o hyd i’ch lleoliad',
   'explore.nothingNearby': 'Does dim lleoedd o fewn {distance}. Dyma’r agosaf:',
-  'explore.hideMap': 'Cuddio’r map',
+  'explore.showList': 'Dangos y rhestr yn unig',
   'explore.showMap': 'Dangos y map',
 };

@@ -8,6 +8,6 @@ export const explore = {
   'explore.nearby': 'Nearby',
   'explore.locating': 'Finding your location',
   'explore.nothingNearby': 'There are no places within {distance}. This is the nearest:',
-  'explore.hideMap': 'Hide the map',
+  'explore.showList': 'Show only the list',
   'explore.showMap': 'Show the map',
 } as const;

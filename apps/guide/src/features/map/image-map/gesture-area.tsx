@@ -19,19 +19,13 @@ export function GestureArea({ liveCamera, children, ...options }: GestureAreaPro
   const viewRef = useRef<ComponentRef<typeof View>>(null);
   const [controller] = useState(() => createGestureController(liveCamera));
 
-  useBrowserGestures(viewRef, {
-    onWheelZoom: (focus, zoomChange) => controller.zoomAt(focus, zoomChange, options),
-    hasMoved: controller.hasMoved,
-  });
+  useBrowserGestures(viewRef, (focus, zoomChange) => controller.zoomAt(focus, zoomChange, options));
 
   /** Sees every touch before a pin does. Returns true to take it from the pin. */
   function captureTouchStart(event: GestureResponderEvent): boolean {
     const touches = readTouches(event);
     const isFirstContact = touches.length === event.nativeEvent.changedTouches.length;
-    if (!isFirstContact) {
-      controller.moveTouch(touches, event.nativeEvent.timestamp, options);
-      return true;
-    }
+    if (!isFirstContact) return true;
     controller.startTouch(touches, event.nativeEvent.timestamp);
     viewRef.current?.measure((_x, _y, width, height, pageX, pageY) => {
       controller.setViewportCentre({ x: pageX + width / 2, y: pageY + height / 2 });
@@ -39,21 +33,22 @@ export function GestureArea({ liveCamera, children, ...options }: GestureAreaPro
     return touches.length > 1;
   }
 
+  const updateTouch = (event: GestureResponderEvent) =>
+    controller.moveTouch(readTouches(event), event.nativeEvent.timestamp, options);
   const endTouch = (event: GestureResponderEvent) =>
     controller.endTouch(event.nativeEvent.timestamp, options);
 
   return (
     <View
       ref={viewRef}
-      testID="map-gesture-area"
       onStartShouldSetResponderCapture={captureTouchStart}
       onStartShouldSetResponder={() => true}
       onMoveShouldSetResponderCapture={(event) => controller.exceedsTapSlop(readTouches(event))}
       // Returning true stops an enclosing Android ScrollView from taking the drag.
       onResponderGrant={() => true}
-      onResponderMove={(event) =>
-        controller.moveTouch(readTouches(event), event.nativeEvent.timestamp, options)
-      }
+      onResponderStart={updateTouch}
+      onResponderMove={updateTouch}
+      onResponderEnd={updateTouch}
       onResponderTerminationRequest={() => false}
       onResponderRelease={endTouch}
       onResponderTerminate={endTouch}

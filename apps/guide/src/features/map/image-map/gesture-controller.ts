@@ -86,8 +86,6 @@ export function createGestureController(liveCamera: LiveCamera) {
   }
 
   return {
-    /** True if the current or latest touch was a drag or a pinch. */
-    hasMoved,
     exceedsTapSlop,
 
     setViewportCentre(pagePosition: ScreenOffset): void {
