@@ -129,9 +129,9 @@ function createDocument<Value>(
     });
   }
 
-  function update(updater: (value: Value) => Value): Promise<void> {
+  async function update(updater: (value: Value) => Value): Promise<void> {
     applyUpdater(updater);
-    return mutex.runExclusive(() => runOnReadableKey(options.key, writeValue)).catch(onSaveError);
+    await mutex.runExclusive(() => runOnReadableKey(options.key, writeValue)).catch(onSaveError);
   }
 
   function remove(): Promise<void> {
