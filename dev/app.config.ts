@@ -1,8 +1,8 @@
 import 'tsx/cjs';
-import { readBuildSettings } from '../apps/guide/config/build-settings';
+import { FALLBACK_APP_ID, readBuildSettings } from '../apps/guide/config/build-settings';
 import { createAppConfig } from '../apps/guide/config/create-app-config';
 
-const { appId = 'org.example.trails', appName, ...settings } = readBuildSettings();
+const { appId = FALLBACK_APP_ID, appName, ...settings } = readBuildSettings();
 
 // With its own id and scheme, and no app links, a development build installs beside the store app.
 export default {

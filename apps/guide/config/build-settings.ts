@@ -6,6 +6,9 @@ type Environment = Record<string, string | undefined>;
 /** The ids that both stores accept: iOS forbids underscores, and Android forbids hyphens. */
 const APP_ID_PATTERN = /^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i;
 
+/** Without any id, prebuild would stop before `assertStoreSettings` can name the missing variable. */
+export const FALLBACK_APP_ID = 'org.example.trails';
+
 /** An empty variable counts as unset. */
 export function readBuildSettings(environment: Environment = process.env) {
   const readVariable = (name: string) => environment[name]?.trim() || undefined;

@@ -13,7 +13,7 @@ export function createAppConfig(appDirectory: string, settings = readBuildSettin
     scheme: 'heritagetrails',
     userInterfaceStyle: 'automatic',
     web: { name: `${cy} · ${en}`, output: 'single', favicon: `${appDirectory}/assets/icons/favicon.png` },
-    // Heavy screens load through createLazyScreen, which works under both entries.
+    // Heavy screens load through createDeferredRoute, which works under both entries.
     plugins: [['expo-router', { asyncRoutes: false, sitemap: false }]],
   };
   return settings.isWebOnly ? config : addPhoneConfig(config, appDirectory, settings);

@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { getAppLinkHost, type BuildSettings } from './build-settings';
+import { FALLBACK_APP_ID, getAppLinkHost, type BuildSettings } from './build-settings';
 import { listNativePlugins } from './native-plugins';
 import { BLOCKED_ANDROID_PERMISSIONS, IOS_PERMISSION_TEXTS } from './permissions';
 
@@ -9,7 +9,7 @@ const APP_LINK_PATH_PREFIXES = ['/trail/', '/point/'];
 function createIosConfig(settings: BuildSettings): ExpoConfig['ios'] {
   const host = getAppLinkHost(settings);
   return {
-    bundleIdentifier: settings.appId,
+    bundleIdentifier: settings.appId ?? FALLBACK_APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...IOS_PERMISSION_TEXTS.en, CFBundleAllowMixedLocalizations: true },
@@ -20,7 +20,7 @@ function createIosConfig(settings: BuildSettings): ExpoConfig['ios'] {
 function createAndroidConfig(iconDirectory: string, settings: BuildSettings): ExpoConfig['android'] {
   const host = getAppLinkHost(settings);
   return {
-    package: settings.appId,
+    package: settings.appId ?? FALLBACK_APP_ID,
     // A backup would copy walked tracks and the install id off the device.
     allowBackup: false,
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
