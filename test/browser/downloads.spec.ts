@@ -71,6 +71,18 @@ test('a download is refused when space is low', async ({ page }) => {
   ).toBeVisible();
 });
 
+test('exceeding the quota mid-download is reported as a lack of space', async ({
+  baseURL,
+  context,
+  page,
+}) => {
+  await page.evaluate('void (navigator.storage.estimate = async () => ({}))');
+  const session = await context.newCDPSession(page);
+  await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 500_000 });
+  await startDownload(page);
+  await expect(getVisibleText(page, /^There is not enough space/)).toBeVisible();
+});
+
 test('a download asks for persistent storage', async ({ page }) => {
   await page.evaluate('void (navigator.storage.persist = async () => (window.wasPersistCalled = true))');
   await downloadTrail(page);

@@ -12,7 +12,7 @@ export class HttpStatusError extends Error {
 
 export interface ManifestResponse {
   /** Not validated. */
-  json: unknown;
+  json?: unknown;
   etag: string | null;
 }
 

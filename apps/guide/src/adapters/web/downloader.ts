@@ -1,7 +1,7 @@
 import { HttpStatusError } from '../../ports/content';
 import type { Downloader, TransferRequest } from '../../ports/downloader';
-import { deleteBlob, getAssetDatabase, readBlob, STAGED_STORE_NAME, writeBlob } from './asset-database';
 import { createWebDownloadLock } from './download-lock';
+import { stagedBlobs } from './staged-blobs';
 
 const HTTP_PARTIAL_CONTENT = 206;
 const HTTP_RANGE_NOT_SATISFIABLE = 416;
@@ -10,14 +10,14 @@ const HTTP_RANGE_NOT_SATISFIABLE = 416;
 const MAX_PARALLEL_TRANSFERS = 12;
 
 async function transferFile({ url, fileName, signal, onProgress }: TransferRequest): Promise<void> {
-  const stagedBlob = await readBlob(STAGED_STORE_NAME, fileName);
+  const stagedBlob = stagedBlobs.get(fileName);
   const headers = stagedBlob && { Range: `bytes=${stagedBlob.size}-` };
   const response = await fetch(url, { headers, signal, cache: 'no-store', priority: 'low' });
-  if (response.status === HTTP_RANGE_NOT_SATISFIABLE) await deleteBlob(STAGED_STORE_NAME, fileName);
+  if (response.status === HTTP_RANGE_NOT_SATISFIABLE) stagedBlobs.delete(fileName);
   if (!response.ok || !response.body) throw new HttpStatusError(url, response.status);
 
   const isResumed = stagedBlob !== undefined && response.status === HTTP_PARTIAL_CONTENT;
-  const parts: BlobPart[] = isResumed ? [await stagedBlob.arrayBuffer()] : [];
+  const parts: BlobPart[] = isResumed ? [stagedBlob] : [];
   let receivedBytes = isResumed ? stagedBlob.size : 0;
   const reader = response.body.getReader();
   try {
@@ -29,7 +29,7 @@ async function transferFile({ url, fileName, signal, onProgress }: TransferReque
   } finally {
     // An interrupted body is staged too, so that the next transfer resumes from its end.
     const type = response.headers.get('Content-Type') ?? '';
-    await writeBlob(STAGED_STORE_NAME, fileName, new Blob(parts, { type }));
+    stagedBlobs.set(fileName, new Blob(parts, { type }));
   }
 }
 
@@ -38,7 +38,7 @@ export function createWebDownloader(): Downloader {
     maxParallelTransfers: MAX_PARALLEL_TRANSFERS,
     lock: createWebDownloadLock(),
     transferFile,
-    listTransfers: async () => (await (await getAssetDatabase()).getAllKeys(STAGED_STORE_NAME)).map(String),
-    discardTransfer: (fileName) => deleteBlob(STAGED_STORE_NAME, fileName),
+    listTransfers: async () => [...stagedBlobs.keys()],
+    discardTransfer: async (fileName) => void stagedBlobs.delete(fileName),
   };
 }

@@ -1,5 +1,5 @@
 import { parseManifest, type Manifest } from '@trails/content';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { createStore } from 'zustand/vanilla';
 import type { Content, ManifestResponse } from '../../ports/content';
 import type { Lifecycle } from '../../ports/lifecycle';

@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { useTranslator } from '../../i18n/language-context';
 import { Button, type ButtonProps } from '../../ui/button';

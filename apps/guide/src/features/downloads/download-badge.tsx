@@ -1,11 +1,11 @@
 import type { Trail } from '@trails/content';
-import Archive from 'lucide-react-native/icons/archive';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Clock from 'lucide-react-native/icons/clock';
-import Cloud from 'lucide-react-native/icons/cloud';
-import Download from 'lucide-react-native/icons/download';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Archive from '@lucide/icons/icons/archive';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import Clock from '@lucide/icons/icons/clock';
+import Cloud from '@lucide/icons/icons/cloud';
+import Download from '@lucide/icons/icons/download';
+import RefreshCw from '@lucide/icons/icons/refresh-cw';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { useTranslator } from '../../i18n/language-context';
 import type { PlainMessageKey } from '../../i18n/translator';
 import { Badge } from '../../ui/badge';

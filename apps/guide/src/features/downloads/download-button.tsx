@@ -1,6 +1,6 @@
-import Download from 'lucide-react-native/icons/download';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import X from 'lucide-react-native/icons/x';
+import Download from '@lucide/icons/icons/download';
+import RefreshCw from '@lucide/icons/icons/refresh-cw';
+import X from '@lucide/icons/icons/x';
 import { useTranslator } from '../../i18n/language-context';
 import { Button } from '../../ui/button';
 import { useServices } from '../services';

@@ -1,5 +1,5 @@
 import type { Trail } from '@trails/content';
-import Download from 'lucide-react-native/icons/download';
+import Download from '@lucide/icons/icons/download';
 import { useTranslator } from '../../i18n/language-context';
 import { Banner } from '../../ui/banner';
 import { DownloadButton } from './download-button';

@@ -41,7 +41,9 @@ export function DownloadPanel({ trail }: { trail: Trail }) {
 
   return (
     <View style={[styles.panel, { borderColor: colors.divider }]}>
-      <DownloadBadge trail={trail} />
+      <View aria-live={isInProgress(state) ? 'off' : 'polite'}>
+        <DownloadBadge trail={trail} />
+      </View>
       {isInProgress(state) && <DownloadProgress state={state} />}
       {state.status === 'ready' && !state.isWithdrawn && (
         <ProgressBar label={formatMessage('downloads.progress')} fraction={1} color="visited" />

@@ -1,5 +1,5 @@
 import { guideSchema, trailSchema } from '@trails/content';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { createStore } from 'zustand/vanilla';
 import type { Storage } from '../../ports/storage';
 import type { Documents, StoredDocument } from '../storage/documents';
@@ -15,7 +15,7 @@ const recordSchema = z.object({
   /** An unfinished download or update. It always targets the latest manifest. */
   request: z.nullable(
     z.object({
-      queueIndex: z.int(),
+      queueIndex: z.number().int(),
       /** The bytes that were already stored when the request was made. Progress excludes them. */
       reusedBytes: z.number(),
       failureReason: z.nullable(z.enum(FAILURE_REASONS)),

@@ -1,4 +1,4 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import RefreshCw from '@lucide/icons/icons/refresh-cw';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';

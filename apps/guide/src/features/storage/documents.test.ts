@@ -1,5 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { createMemoryStorage } from '../../../../../test/support/stand-ins/storage';
 import { createDocuments } from './documents';
 

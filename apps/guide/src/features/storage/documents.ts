@@ -1,19 +1,19 @@
 import { Mutex } from 'async-mutex';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Storage } from '../../ports/storage';
 
 /** An unreadable value stays under its key, and the document continues under the key with this prefix. */
 const REPLACEMENT_KEY_PREFIX = 'replacement.';
 
-const envelopeSchema = z.object({ formatVersion: z.int(), data: z.unknown() });
+const envelopeSchema = z.object({ formatVersion: z.number().int(), data: z.unknown() });
 
 export interface DocumentOptions<Value> {
   key: string;
   /** A stored value with a higher version is unreadable. */
   formatVersion: number;
   /** Must accept the data of every version up to `formatVersion`. */
-  schema: z.ZodMiniType<Value>;
+  schema: z.ZodType<Value, z.ZodTypeDef, unknown>;
   defaultValue: Value;
 }
 
