@@ -1,6 +1,6 @@
-import * as z from 'zod/mini';
-import { languageSchema } from './language';
-import { idSchema } from './schema-helpers';
+import type { UsageEvent } from './event-schema';
+
+export type { UsageEvent };
 
 export const MAX_EVENT_AGE_DAYS = 7;
 export const MAX_EVENTS_PER_BATCH = 100;
@@ -18,30 +18,6 @@ export interface EventProperties {
   download_failed: { trailId: string };
 }
 export type EventName = keyof EventProperties;
-
-function createEventSchema<Name extends EventName, Shape extends z.core.$ZodShape>(name: Name, shape: Shape) {
-  // Strict, so that a client that adds a property, such as a coordinate, is told so.
-  const commonProperties = z.strictObject({
-    language: z.optional(languageSchema),
-    trailId: z.optional(idSchema),
-  });
-  return z.object({
-    id: z.uuid(),
-    event: z.literal(name),
-    timestamp: z.iso.datetime({ offset: true }),
-    properties: z.extend(commonProperties, shape),
-  });
-}
-
-export const usageEventSchema = z.discriminatedUnion('event', [
-  createEventSchema('app_open', {}),
-  createEventSchema('trail_opened', { trailId: idSchema }),
-  createEventSchema('walk_started', {}),
-  createEventSchema('point_triggered', { pointId: idSchema, method: z.enum(VISIT_METHODS) }),
-  createEventSchema('postcard_saved', {}),
-  createEventSchema('download_failed', { trailId: idSchema }),
-]);
-export type UsageEvent = z.output<typeof usageEventSchema>;
 
 /** The body of `POST /events`. */
 export interface UsageBatch {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 /** Supported languages, in display order. */
 export const LANGUAGES = ['cy', 'en'] as const;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { isSafeAssetPath } from './asset-path';
 import { applyDefault, createLocalizedSchema, idSchema } from './schema-helpers';
 
@@ -6,18 +6,18 @@ export const DEFAULT_RADIUS_M = 30;
 export const THEMES = ['industrial', 'victorian', 'natural', 'sculptural'] as const;
 export type Theme = (typeof THEMES)[number];
 
-const assetPathSchema = z.string().check(z.refine(isSafeAssetPath, 'must be a relative path without ".."'));
-const latitudeSchema = z.number().check(z.gte(-90), z.lte(90));
-const longitudeSchema = z.number().check(z.gte(-180), z.lte(180));
+const assetPathSchema = z.string().refine(isSafeAssetPath, 'must be a relative path without ".."');
+const latitudeSchema = z.number().gte(-90).lte(90);
+const longitudeSchema = z.number().gte(-180).lte(180);
 const localizedTextSchema = createLocalizedSchema(z.string());
 
 export const boundsSchema = z
   .object({ n: latitudeSchema, s: latitudeSchema, e: longitudeSchema, w: longitudeSchema })
-  .check(z.refine(({ n, s, e, w }) => n > s && e > w, 'n must exceed s, and e must exceed w'));
+  .refine(({ n, s, e, w }) => n > s && e > w, 'n must exceed s, and e must exceed w');
 
 const assetInfoSchema = z.object({
-  bytes: z.int().check(z.gte(0)),
-  sha256: z.string().check(z.regex(/^[0-9a-f]{64}$/)),
+  bytes: z.number().int().gte(0),
+  sha256: z.string().regex(/^[0-9a-f]{64}$/),
 });
 
 const imageInfoSchema = z.object({
@@ -34,16 +34,16 @@ const assetIndexShape = {
 
 const waypointSchema = z.object({
   id: idSchema,
-  trailId: z.nullish(idSchema),
-  order: z.int(),
+  trailId: idSchema.nullish(),
+  order: z.number().int(),
   title: localizedTextSchema,
   lat: applyDefault(latitudeSchema, null),
   lng: applyDefault(longitudeSchema, null),
-  radiusM: applyDefault(z.number().check(z.gt(0)), DEFAULT_RADIUS_M),
+  radiusM: applyDefault(z.number().gt(0), DEFAULT_RADIUS_M),
   images: applyDefault(z.array(assetPathSchema), []),
   audio: createLocalizedSchema(assetPathSchema),
   transcript: localizedTextSchema,
-  durationSec: createLocalizedSchema(z.number().check(z.gte(0))),
+  durationSec: createLocalizedSchema(z.number().gte(0)),
   /** Directions from this point to the next. */
   directions: localizedTextSchema,
   /** The id of the walk's point that this at-home point retells. */
@@ -56,11 +56,11 @@ const manifestTrailSchema = z.object({
   kind: z.enum(['walk', 'audioOnly']),
   title: localizedTextSchema,
   summary: localizedTextSchema,
-  theme: z.catch(applyDefault(z.enum(THEMES), null), null),
+  theme: applyDefault(z.enum(THEMES), null).catch(null),
   accessNotes: localizedTextSchema,
   coverImage: applyDefault(assetPathSchema, null),
   gallery: applyDefault(z.array(assetPathSchema), []),
-  lengthKm: applyDefault(z.number().check(z.gte(0)), 0),
+  lengthKm: applyDefault(z.number().gte(0), 0),
   route: applyDefault(z.array(z.tuple([latitudeSchema, longitudeSchema])), []),
   offlineMapImage: applyDefault(assetPathSchema, null),
   offlineMapBounds: applyDefault(boundsSchema, null),
@@ -70,23 +70,22 @@ const manifestTrailSchema = z.object({
 });
 
 /** A manifest's trail with that manifest's version. Its output parses again unchanged, so it can be stored. */
-export const trailSchema = z.pipe(
-  z.extend(manifestTrailSchema, { contentVersion: z.int() }),
-  z.transform((trail) => ({
+export const trailSchema = manifestTrailSchema
+  .extend({ contentVersion: z.number().int() })
+  .transform((trail) => ({
     ...trail,
     points: trail.points
       .map((point) => ({ ...point, trailId: trail.id }))
       .sort((first, second) => first.order - second.order),
-  })),
-);
+  }));
 
 const frameSchema = z.object({ id: idSchema, name: localizedTextSchema, overlayImage: assetPathSchema });
 
 const tileSourceSchema = z.object({
   /** An XYZ template, such as `https://tiles.example.org/{z}/{x}/{y}.png`. */
-  url: z.string().check(z.regex(/^https?:\/\//)),
+  url: z.string().regex(/^https?:\/\//),
   credit: localizedTextSchema,
-  maxZoom: applyDefault(z.int(), 19),
+  maxZoom: applyDefault(z.number().int(), 19),
 });
 
 const manifestGuideSchema = z.object({
@@ -108,7 +107,7 @@ const manifestGuideSchema = z.object({
 });
 
 /** A manifest's `guide` object with that manifest's version. Its output can be stored like a trail's. */
-export const guideSchema = z.extend(manifestGuideSchema, { contentVersion: z.int() });
+export const guideSchema = manifestGuideSchema.extend({ contentVersion: z.number().int() });
 
 export type Trail = z.output<typeof trailSchema>;
 export type Waypoint = Trail['points'][number];

@@ -1,9 +1,9 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { guideSchema, trailSchema, type Manifest, type Trail } from './manifest';
 import { applyDefault, formatIssues } from './schema-helpers';
 
 const envelopeSchema = z.object({
-  version: z.int().check(z.gte(0)),
+  version: z.number().int().gte(0),
   publishedAt: applyDefault(z.string(), null),
   guide: z.optional(z.unknown()),
   trails: z.array(z.unknown()),

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { fixSchema, hasKnownAccuracy, type Fix } from './fix';
 import { calculateDistanceM } from './geometry';
 

@@ -1,5 +1,5 @@
 import type { Position } from '@trails/content';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 export const MAX_ACCURACY_M = 50;
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { Fix } from './fix';
 
 const ON_ROUTE_DISTANCE_M = 30;

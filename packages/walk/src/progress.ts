@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { absenceSchema, classifyProximity, detectVehicle, type Absence } from './absence';
 import { isAccurateFix, isValidFix, type Fix } from './fix';
 import { createRouteState, routeStateSchema, updateRouteState } from './off-route';

@@ -1,1 +1,3 @@
-export { AboutScreen as default } from '../features/settings/about-screen';
+import { createDeferredRoute } from '../shell/deferred';
+
+export default createDeferredRoute('AboutScreen');

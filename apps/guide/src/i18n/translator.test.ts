@@ -3,6 +3,7 @@ import path from 'node:path';
 import { expect, test } from 'vitest';
 import { cy } from './cy';
 import { en } from './en';
+import { formatDate } from './format-date';
 import { getTranslator } from './translator';
 
 const welsh = getTranslator('cy');
@@ -40,7 +41,7 @@ test('inserts a value literally', () => {
 });
 
 test('formats a date with the Welsh month name', () => {
-  expect(welsh.formatDate('2027-07-14T12:00:00')).toBe('14 Gorffennaf 2027');
+  expect(formatDate('2027-07-14T12:00:00', 'cy')).toBe('14 Gorffennaf 2027');
 });
 
 test.each([

@@ -1,6 +1,4 @@
 import type { Language } from '@trails/content';
-import dayjs from 'dayjs';
-import 'dayjs/locale/cy.js';
 import { cy as selectWelshPlural, en as selectEnglishPlural } from 'make-plural/cardinals';
 import { cy } from './cy';
 import { en } from './en';
@@ -13,14 +11,13 @@ export type PlainMessageKey = {
   [Key in MessageKey]: MessageArguments<(typeof en)[Key]> extends [] ? Key : never;
 }[MessageKey];
 
-/** Formats messages, units and dates from bundled data, because devices lack Welsh `Intl` data. */
+/** Formats messages and units from bundled data, because devices lack Welsh `Intl` data. */
 export interface Translator {
   language: Language;
   formatMessage<Key extends MessageKey>(key: Key, ...values: MessageArguments<(typeof en)[Key]>): string;
   formatDistance(distanceM: number): string;
   formatMinutes(minuteCount: number): string;
   formatBytes(byteCount: number): string;
-  formatDate(isoDate: string): string;
 }
 
 const CATALOGUES: Record<Language, Record<MessageKey, Message>> = { cy, en };
@@ -55,7 +52,6 @@ function createTranslator(language: Language): Translator {
     formatMessage: (key, ...[values]) => formatMessage(key, values),
     formatDistance,
     formatBytes,
-    formatDate: (isoDate) => dayjs(isoDate).locale(language).format('D MMMM YYYY'),
     formatMinutes(minuteCount) {
       const hours = Math.floor(Math.round(minuteCount) / 60);
       const minutes = Math.round(minuteCount) % 60;

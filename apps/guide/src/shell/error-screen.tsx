@@ -1,4 +1,4 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { useTranslator } from '../i18n/language-context';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';

@@ -3,20 +3,15 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 import { useAppOpenEvent } from '../features/analytics/use-app-open-event';
-import { WaypointSheet } from '../features/narration/waypoint-sheet';
 import { LanguagePicker } from '../features/onboarding/language-picker';
 import { PermissionsPrimer } from '../features/onboarding/permissions-primer';
-import { useServices } from '../features/services';
 import { useSetting } from '../features/settings/use-setting';
 import { useTheme } from '../ui/theme';
-import { usePreloadedScreens } from './lazy-screen';
-import { NarrationBar } from './narration-bar';
+import { Deferred, useDeferredLoading } from './deferred';
 
 function MainNavigator() {
   const { colors, reduceMotion } = useTheme();
-  const sheetItem = useStore(useServices().narration.state, (state) => state.sheetItem);
   const hasTabBar = useSegments()[0] === '(tabs)';
   useAppOpenEvent();
   return (
@@ -30,8 +25,8 @@ function MainNavigator() {
           contentStyle: { backgroundColor: colors.background },
         }}
       />
-      {!hasTabBar && <NarrationBar />}
-      {sheetItem && <WaypointSheet item={sheetItem} />}
+      {!hasTabBar && <Deferred name="NarrationBar" />}
+      <Deferred name="WaypointSheetHost" />
     </>
   );
 }
@@ -43,7 +38,7 @@ export function RootLayout() {
   const { colors } = useTheme();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const StepScreen = STEP_SCREENS[useSetting('onboardingStep')];
-  usePreloadedScreens();
+  useDeferredLoading();
   useEffect(() => SplashScreen.hide(), []);
   return (
     <KeyboardAvoidingView

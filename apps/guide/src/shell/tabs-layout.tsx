@@ -1,16 +1,16 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { router, useIsFocused } from 'expo-router';
-import Compass from 'lucide-react-native/icons/compass';
-import Images from 'lucide-react-native/icons/images';
-import Route from 'lucide-react-native/icons/route';
-import Settings from 'lucide-react-native/icons/settings';
+import Compass from '@lucide/icons/icons/compass';
+import Images from '@lucide/icons/icons/images';
+import Route from '@lucide/icons/icons/route';
+import Settings from '@lucide/icons/icons/settings';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslator } from '../i18n/language-context';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { READABLE_COLUMN, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
-import { NarrationBar } from './narration-bar';
+import { Deferred } from './deferred';
 
 const TABS = [
   { name: 'index', path: '/', icon: Route, labelKey: 'tabs.trails' },
@@ -30,7 +30,7 @@ function TabBar({ state }: BottomTabBarProps) {
   const isSingleRow = useWindowDimensions().width / TABS.length >= MIN_TAB_WIDTH * textScale;
   return (
     <View>
-      {isFocused && <NarrationBar />}
+      {isFocused && <Deferred name="NarrationBar" />}
       <View
         role="navigation"
         style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.divider }]}

@@ -1,5 +1,5 @@
 import { getOtherLanguage, LANGUAGE_NAMES } from '@trails/content';
-import MessageSquare from 'lucide-react-native/icons/message-square';
+import MessageSquare from '@lucide/icons/icons/message-square';
 import { StyleSheet } from 'react-native';
 import { useLanguageSelection } from '../i18n/language-context';
 import { Icon } from './icon';

@@ -1,10 +1,9 @@
-import { Image, type ImageContentFit } from 'expo-image';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Image, type ImageProps } from './image';
 
 interface RetryingImageProps {
   uri: string | undefined;
-  contentFit: ImageContentFit;
+  contentFit: ImageProps['contentFit'];
   isOnline: boolean;
 }
 
@@ -18,13 +17,5 @@ export function RetryingImage({ uri, contentFit, isOnline }: RetryingImageProps)
   }
 
   if (uri === undefined || hasFailed) return null;
-  return (
-    <Image
-      source={{ uri }}
-      accessibilityLabel=""
-      contentFit={contentFit}
-      onError={() => setHasFailed(true)}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return <Image source={{ uri }} contentFit={contentFit} onError={() => setHasFailed(true)} />;
 }

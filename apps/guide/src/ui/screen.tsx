@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowLeft from '@lucide/icons/icons/arrow-left';
 import { useEffect, useRef, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslator } from '../i18n/language-context';
@@ -89,7 +89,7 @@ export function Screen({
           contentContainerStyle={styles.content}
         >
           {isTitleInContent && (
-            <Text variant="title" headingLevel={1}>
+            <Text variant={titlePosition === 'content' ? 'title' : 'heading'} headingLevel={1}>
               {title}
             </Text>
           )}

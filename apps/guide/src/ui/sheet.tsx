@@ -1,4 +1,4 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Animated, PanResponder, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

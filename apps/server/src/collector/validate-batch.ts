@@ -1,4 +1,5 @@
-import { formatIssues, usageEventSchema, type UsageEvent } from '@trails/content';
+import { formatIssues, type UsageEvent } from '@trails/content';
+import { usageEventSchema } from '@trails/content/event-schema';
 import { getTimestampDay } from '@trails/usage';
 import * as z from 'zod';
 import { HttpError } from '../http/http-error';

@@ -3,7 +3,7 @@
  * 5 m or 5 s, and keep the samples at which the walker really turned. The route is not an input, so a
  * detour is measured as well as the trail is.
  */
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { fixSchema, type Fix } from '../fix';
 import { calculateDistanceM } from '../geometry';
 import { findCorner, refineCorner } from './corner';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { fixSchema, type Fix } from '../fix';
 import { calculateDistanceM, interpolatePosition } from '../geometry';
 
@@ -12,7 +12,7 @@ export const smootherSchema = z.object({
   output: fixSchema,
   /** The typical distance of a fix from the line through the fixes 5 s before and after it. */
   noiseM: z.number(),
-  noiseSampleCount: z.int(),
+  noiseSampleCount: z.number().int(),
   /** The last two fixes that were at least `NOISE_INTERVAL_MS` apart, newest first. */
   noiseFixes: z.array(fixSchema),
 });

@@ -1,5 +1,3 @@
-import { createLazyScreen } from '../../shell/lazy-screen';
+import { createDeferredRoute } from '../../shell/deferred';
 
-export default createLazyScreen(() =>
-  import('../../features/explore/explore-screen').then((module) => module.ExploreScreen),
-);
+export default createDeferredRoute('ExploreScreen');

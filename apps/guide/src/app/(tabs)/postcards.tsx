@@ -1,1 +1,3 @@
-export { PostcardsScreen as default } from '../../features/postcards/postcards-screen';
+import { createDeferredRoute } from '../../shell/deferred';
+
+export default createDeferredRoute('PostcardsScreen');

@@ -1,1 +1,3 @@
-export { PointLinkScreen as default } from '../../features/trails/point-link-screen';
+import { createDeferredRoute } from '../../shell/deferred';
+
+export default createDeferredRoute('PointLinkScreen');

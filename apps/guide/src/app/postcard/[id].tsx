@@ -1,1 +1,3 @@
-export { PostcardScreen as default } from '../../features/postcards/postcard-screen';
+import { createDeferredRoute } from '../../shell/deferred';
+
+export default createDeferredRoute('PostcardScreen');

@@ -1,5 +1,3 @@
-import { createLazyScreen } from '../../shell/lazy-screen';
+import { createDeferredRoute } from '../../shell/deferred';
 
-export default createLazyScreen(() =>
-  import('../../features/postcards/postcard-editor-screen').then((module) => module.PostcardEditorScreen),
-);
+export default createDeferredRoute('PostcardEditorScreen');

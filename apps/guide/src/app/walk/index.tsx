@@ -1,5 +1,3 @@
-import { createLazyScreen } from '../../shell/lazy-screen';
+import { createDeferredRoute } from '../../shell/deferred';
 
-export default createLazyScreen(() =>
-  import('../../features/walk/walk-screen').then((module) => module.WalkScreen),
-);
+export default createDeferredRoute('WalkScreen');

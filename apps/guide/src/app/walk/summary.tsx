@@ -1,5 +1,3 @@
-import { createLazyScreen } from '../../shell/lazy-screen';
+import { createDeferredRoute } from '../../shell/deferred';
 
-export default createLazyScreen(() =>
-  import('../../features/walk/walk-summary-screen').then((module) => module.WalkSummaryScreen),
-);
+export default createDeferredRoute('WalkSummaryScreen');

@@ -1,5 +1,5 @@
-import { MAX_EVENT_AGE_DAYS, MAX_EVENTS_PER_BATCH, usageEventSchema, type UsageEvent } from '@trails/content';
-import * as z from 'zod/mini';
+import { MAX_EVENT_AGE_DAYS, MAX_EVENTS_PER_BATCH, type UsageEvent } from '@trails/content';
+import { z } from 'zod/v3';
 import type { Ports } from '../../ports';
 import type { Analytics } from '../../ports/analytics';
 import type { SettingsStore } from '../settings/settings-store';
@@ -9,6 +9,10 @@ export const MAX_QUEUED_EVENTS = 1000;
 export const BATCH_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 const DAY_MS = 24 * 60 * 60_000;
+
+/** The queue reads only these fields. The collector validates the rest. */
+const queuedEventFields = z.object({ id: z.string(), timestamp: z.string() });
+const queuedEventSchema = z.custom<UsageEvent>((value) => queuedEventFields.safeParse(value).success);
 
 interface AnalyticsDependencies {
   ports: Pick<Ports, 'device' | 'lifecycle' | 'network' | 'usageCollector'>;
@@ -32,7 +36,7 @@ export function createAnalyticsClient({ ports, documents, settings }: AnalyticsD
   const queue = documents.createDocument<{ events: UsageEvent[] }>({
     key: 'usage-events',
     formatVersion: 1,
-    schema: z.object({ events: z.array(usageEventSchema) }),
+    schema: z.object({ events: z.array(queuedEventSchema) }),
     defaultValue: { events: [] },
   });
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -84,13 +88,12 @@ export function createAnalyticsClient({ ports, documents, settings }: AnalyticsD
   const capture: Analytics['capture'] = (name, properties) => {
     const { analyticsOn, language } = settings.state.getState();
     if (!analyticsOn) return;
-    const { data: event } = usageEventSchema.safeParse({
+    const event = {
       id: device.createUuid(),
       event: name,
       timestamp: new Date(getStartOfTodayMs()).toISOString(),
       properties: { ...properties, language },
-    });
-    if (!event) return;
+    } as UsageEvent;
     void queue.update(({ events }) => ({
       events: [...removeExpiredEvents(events), event].slice(-MAX_QUEUED_EVENTS),
     }));

@@ -1,6 +1,6 @@
-import List from 'lucide-react-native/icons/list';
-import MapIcon from 'lucide-react-native/icons/map';
-import X from 'lucide-react-native/icons/x';
+import List from '@lucide/icons/icons/list';
+import MapIcon from '@lucide/icons/icons/map';
+import X from '@lucide/icons/icons/x';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslator } from '../../i18n/language-context';

@@ -1,7 +1,7 @@
 import { selectText, type Trail, type Waypoint } from '@trails/content';
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import SkipBack from 'lucide-react-native/icons/skip-back';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
+import ListOrdered from '@lucide/icons/icons/list-ordered';
+import SkipBack from '@lucide/icons/icons/skip-back';
+import SkipForward from '@lucide/icons/icons/skip-forward';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';

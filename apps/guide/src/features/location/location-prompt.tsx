@@ -1,4 +1,4 @@
-import LocateOff from 'lucide-react-native/icons/locate-off';
+import LocateOff from '@lucide/icons/icons/locate-off';
 import { useStore } from 'zustand';
 import { useTranslator } from '../../i18n/language-context';
 import { Banner } from '../../ui/banner';

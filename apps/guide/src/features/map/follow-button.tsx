@@ -1,6 +1,6 @@
 import { isWithinBounds, type Bounds, type Position } from '@trails/content';
 import { calculateDistanceM } from '@trails/walk';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateFixed from '@lucide/icons/icons/locate-fixed';
 import { memo, useLayoutEffect, useRef, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../i18n/language-context';

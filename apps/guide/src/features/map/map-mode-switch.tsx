@@ -1,6 +1,6 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Layers from 'lucide-react-native/icons/layers';
+import Circle from '@lucide/icons/icons/circle';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import Layers from '@lucide/icons/icons/layers';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../i18n/language-context';

@@ -1,4 +1,4 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudOff from '@lucide/icons/icons/cloud-off';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../i18n/language-context';

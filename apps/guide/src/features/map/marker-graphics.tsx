@@ -1,4 +1,4 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPin from '@lucide/icons/icons/map-pin';
 import { StyleSheet, View } from 'react-native';
 import { MARKER_SIZE } from '../../ports/tile-map';
 import { Icon } from '../../ui/icon';

@@ -1,5 +1,5 @@
-import { languageSchema, type Language } from '@trails/content';
-import * as z from 'zod/mini';
+import { createNumberEnumSchema, languageSchema, type Language } from '@trails/content';
+import { z } from 'zod/v3';
 import type { Documents } from '../storage/documents';
 import type { NarrationItem } from './narration-item';
 import type { Playback } from './player';
@@ -10,7 +10,7 @@ export type PlaybackRate = (typeof PLAYBACK_RATES)[number];
 const BOOKMARK_INTERVAL_SEC = 3;
 
 const historySchema = z.object({
-  rate: z.literal(PLAYBACK_RATES),
+  rate: createNumberEnumSchema(PLAYBACK_RATES),
   /** Where the listener is in each at-home trail, by trail id. */
   bookmarks: z.record(z.string(), z.object({ pointId: z.string(), positionSec: z.number() })),
   /** Points that the walker reached and has not heard. */

@@ -1,7 +1,7 @@
 import { selectText, selectTranslation } from '@trails/content';
 import { router, usePathname } from 'expo-router';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
-import X from 'lucide-react-native/icons/x';
+import SkipForward from '@lucide/icons/icons/skip-forward';
+import X from '@lucide/icons/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useTranslator } from '../../i18n/language-context';

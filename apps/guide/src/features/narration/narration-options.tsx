@@ -1,7 +1,7 @@
 import { selectTranslation } from '@trails/content';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import Info from 'lucide-react-native/icons/info';
-import VolumeOff from 'lucide-react-native/icons/volume-off';
+import Hourglass from '@lucide/icons/icons/hourglass';
+import Info from '@lucide/icons/icons/info';
+import VolumeOff from '@lucide/icons/icons/volume-off';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useTranslator } from '../../i18n/language-context';

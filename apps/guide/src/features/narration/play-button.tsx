@@ -1,6 +1,6 @@
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Pause from '@lucide/icons/icons/pause';
+import Play from '@lucide/icons/icons/play';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import { StyleSheet } from 'react-native';
 import { useTranslator } from '../../i18n/language-context';
 import { Icon } from '../../ui/icon';

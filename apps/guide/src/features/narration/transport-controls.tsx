@@ -1,6 +1,6 @@
 import { selectTranslation } from '@trails/content';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
+import RotateCw from '@lucide/icons/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';

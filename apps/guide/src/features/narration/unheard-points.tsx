@@ -1,4 +1,4 @@
-import Headphones from 'lucide-react-native/icons/headphones';
+import Headphones from '@lucide/icons/icons/headphones';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';

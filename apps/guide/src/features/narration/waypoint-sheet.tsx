@@ -1,9 +1,9 @@
 import { selectText, selectTranslation } from '@trails/content';
 import { router, usePathname } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import Route from 'lucide-react-native/icons/route';
+import Check from '@lucide/icons/icons/check';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import ChevronUp from '@lucide/icons/icons/chevron-up';
+import Route from '@lucide/icons/icons/route';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -70,7 +70,7 @@ function Transcript({ item }: { item: NarrationItem }) {
   );
 }
 
-export function WaypointSheet({ item }: { item: NarrationItem }) {
+function WaypointSheet({ item }: { item: NarrationItem }) {
   const { narration } = useServices();
   const { colors } = useTheme();
   const { formatMessage, language } = useTranslator();
@@ -121,6 +121,12 @@ export function WaypointSheet({ item }: { item: NarrationItem }) {
       )}
     </Sheet>
   );
+}
+
+/** Shows the sheet of whichever point narration has opened. */
+export function WaypointSheetHost() {
+  const item = useStore(useServices().narration.state, (state) => state.sheetItem);
+  return item && <WaypointSheet item={item} />;
 }
 
 const styles = StyleSheet.create({

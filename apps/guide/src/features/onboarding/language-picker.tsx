@@ -1,10 +1,10 @@
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@trails/content';
-import { Image } from 'expo-image';
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { Platform, StyleSheet, View } from 'react-native';
 import welcomeImage from '../../../assets/welcome.webp';
 import { getTranslator } from '../../i18n/translator';
 import { Icon } from '../../ui/icon';
+import { Image } from '../../ui/image';
 import { Screen } from '../../ui/screen';
 import { getLanguageProps, Text } from '../../ui/text';
 import { RADIUS, SPACING, useTheme } from '../../ui/theme';
@@ -54,7 +54,9 @@ export function LanguagePicker() {
       {guide?.coverImage ? (
         <Picture owner={guide} path={guide.coverImage} variant="full" isDecorative />
       ) : (
-        <Image source={welcomeImage} accessibilityLabel="" style={styles.picture} />
+        <View style={styles.picture}>
+          <Image source={welcomeImage} />
+        </View>
       )}
       {LANGUAGES.map((language) => (
         <View key={language} style={styles.introduction}>
@@ -71,7 +73,7 @@ export function LanguagePicker() {
 }
 
 const styles = StyleSheet.create({
-  picture: { width: '100%', aspectRatio: 3 / 2, borderRadius: RADIUS.picture },
+  picture: { width: '100%', aspectRatio: 3 / 2, borderRadius: RADIUS.picture, overflow: 'hidden' },
   introduction: { gap: SPACING.xs, marginTop: SPACING.md },
   button: {
     minHeight: 64,

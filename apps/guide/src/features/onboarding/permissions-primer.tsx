@@ -1,4 +1,4 @@
-import BatteryWarning from 'lucide-react-native/icons/battery-warning';
+import BatteryWarning from '@lucide/icons/icons/battery-exclamation-point';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useTranslator } from '../../i18n/language-context';

@@ -1,4 +1,4 @@
-import CameraOff from 'lucide-react-native/icons/camera-off';
+import CameraOff from '@lucide/icons/icons/camera-off';
 import { useTranslator } from '../../i18n/language-context';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';

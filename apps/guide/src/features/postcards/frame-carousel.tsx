@@ -1,11 +1,11 @@
-import { Image } from 'expo-image';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { useEffect, useRef, type ComponentRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { selectText } from '@trails/content';
 import { useTranslator } from '../../i18n/language-context';
 import { IconButton } from '../../ui/button';
+import { Image } from '../../ui/image';
 import { LocalizedText } from '../../ui/localized-text';
 import { RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -23,6 +23,7 @@ interface FrameSelectionProps {
 function FrameOption({ frame, isSelected, onSelect }: FrameSelectionProps & { isSelected: boolean }) {
   const { colors } = useTheme();
   const { language } = useTranslator();
+  const source = useFrameSource(frame);
   return (
     <Touchable
       role="radio"
@@ -31,11 +32,9 @@ function FrameOption({ frame, isSelected, onSelect }: FrameSelectionProps & { is
       onPress={() => onSelect(frame)}
       style={[styles.option, { borderColor: isSelected ? colors.action : 'transparent' }]}
     >
-      <Image
-        source={useFrameSource(frame)}
-        accessibilityLabel=""
-        style={{ aspectRatio: POSTCARD_ASPECT_RATIO, backgroundColor: colors.surfaceSunken }}
-      />
+      <View style={{ aspectRatio: POSTCARD_ASPECT_RATIO, backgroundColor: colors.surfaceSunken }}>
+        {source !== undefined && <Image source={source} />}
+      </View>
     </Touchable>
   );
 }

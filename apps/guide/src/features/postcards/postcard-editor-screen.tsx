@@ -1,9 +1,9 @@
 import { selectText } from '@trails/content';
 import { router, useLocalSearchParams, usePreventRemove } from 'expo-router';
-import Camera from 'lucide-react-native/icons/camera';
-import Images from 'lucide-react-native/icons/images';
-import SwitchCamera from 'lucide-react-native/icons/switch-camera';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Camera from '@lucide/icons/icons/camera';
+import Images from '@lucide/icons/icons/images';
+import SwitchCamera from '@lucide/icons/icons/switch-camera';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../i18n/language-context';

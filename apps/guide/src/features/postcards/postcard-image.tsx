@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { POSTCARD_HEIGHT, POSTCARD_WIDTH } from '../../ports/postcard-images';
+import { Image } from '../../ui/image';
 import { useTheme } from '../../ui/theme';
 import { useServices } from '../services';
 
@@ -24,9 +24,7 @@ export function PostcardImage({ filePath }: { filePath: string }) {
   }, [filePath, postcardImages]);
   return (
     <View style={{ aspectRatio: POSTCARD_ASPECT_RATIO, backgroundColor: colors.surfaceSunken }}>
-      {uri !== undefined && (
-        <Image source={{ uri }} accessibilityLabel="" cachePolicy="none" style={{ flex: 1 }} />
-      )}
+      {uri !== undefined && <Image source={{ uri }} isPrivate />}
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import Share2 from 'lucide-react-native/icons/share-2';
-import Trash from 'lucide-react-native/icons/trash';
+import Share2 from '@lucide/icons/icons/share-2';
+import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { formatDate } from '../../i18n/format-date';
 import { useTranslator } from '../../i18n/language-context';
 import { Button } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/dialog';
@@ -19,7 +20,7 @@ import { formatPostcardLabel } from './postcard-label';
 export function PostcardScreen() {
   const { ports, postcards } = useServices();
   const translator = useTranslator();
-  const { formatMessage, formatDate } = translator;
+  const { formatMessage, language } = translator;
   const { id } = useLocalSearchParams<{ id: string }>();
   const postcard = useStore(postcards.state, (state) =>
     state.postcards.find((candidate) => candidate.id === id),
@@ -54,7 +55,7 @@ export function PostcardScreen() {
           <PostcardImage filePath={postcard.filePath} />
         </View>
         <Text variant="caption" color="textMuted">
-          {formatDate(postcard.createdAt)}
+          {formatDate(postcard.createdAt, language)}
         </Text>
       </View>
       {isConfirming && (

@@ -1,13 +1,14 @@
-import { Image } from 'expo-image';
 import { router } from 'expo-router';
-import Camera from 'lucide-react-native/icons/camera';
+import Camera from '@lucide/icons/icons/camera';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import airmailFrame from '../../../assets/frames/airmail.png';
 import welcomeImage from '../../../assets/welcome.webp';
+import { formatDate } from '../../i18n/format-date';
 import { useTranslator } from '../../i18n/language-context';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { Image } from '../../ui/image';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
@@ -19,15 +20,15 @@ import { formatPostcardLabel } from './postcard-label';
 function ExamplePostcard() {
   return (
     <View aria-hidden style={styles.example}>
-      <Image source={welcomeImage} accessibilityLabel="" style={StyleSheet.absoluteFill} />
-      <Image source={airmailFrame} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      <Image source={welcomeImage} />
+      <Image source={airmailFrame} />
     </View>
   );
 }
 
 export function PostcardsScreen() {
   const translator = useTranslator();
-  const { formatMessage, formatDate } = translator;
+  const { formatMessage, language } = translator;
   const postcards = useStore(useServices().postcards.state, (state) => state.postcards);
   return (
     <Screen
@@ -58,7 +59,7 @@ export function PostcardsScreen() {
             >
               <PostcardImage filePath={postcard.filePath} />
               <Text variant="caption" color="textMuted">
-                {formatDate(postcard.createdAt)}
+                {formatDate(postcard.createdAt, language)}
               </Text>
             </Touchable>
           ))}

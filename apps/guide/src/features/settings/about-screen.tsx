@@ -1,6 +1,7 @@
 import { selectText, selectTranslation, type Guide, type Language, type Trail } from '@trails/content';
 import Constants from 'expo-constants';
 import { useStore } from 'zustand';
+import { formatDate } from '../../i18n/format-date';
 import { useTranslator } from '../../i18n/language-context';
 import { LocalizedText } from '../../ui/localized-text';
 import { Markdown } from '../../ui/markdown';
@@ -27,7 +28,7 @@ function listCredits(guide: Guide | null, trails: Trail[], language: Language): 
 }
 
 export function AboutScreen() {
-  const { formatMessage, formatDate, language } = useTranslator();
+  const { formatMessage, language } = useTranslator();
   const guide = useGuide();
   const trails = useTrails();
   const publishedAt = useStore(useServices().catalog.state, ({ manifest }) => manifest?.publishedAt ?? null);
@@ -54,7 +55,8 @@ export function AboutScreen() {
       </Section>
       <Text variant="caption" color="textMuted">
         {formatMessage('about.version', { version: Constants.expoConfig?.version ?? '' })}
-        {publishedAt !== null && ` · ${formatMessage('about.published', { date: formatDate(publishedAt) })}`}
+        {publishedAt !== null &&
+          ` · ${formatMessage('about.published', { date: formatDate(publishedAt, language) })}`}
       </Text>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { LANGUAGE_NAMES, LANGUAGES } from '@trails/content';
 import { router } from 'expo-router';
-import Info from 'lucide-react-native/icons/info';
+import Info from '@lucide/icons/icons/info';
 import { View } from 'react-native';
 import { useTranslator } from '../../i18n/language-context';
 import { Button } from '../../ui/button';

@@ -1,5 +1,5 @@
-import { languageSchema } from '@trails/content';
-import * as z from 'zod/mini';
+import { createNumberEnumSchema, languageSchema } from '@trails/content';
+import { z } from 'zod/v3';
 import { getTranslator } from '../../i18n/translator';
 import type { Ports } from '../../ports';
 import type { Documents } from '../storage/documents';
@@ -9,7 +9,7 @@ export const TEXT_SCALES = [1, 1.25, 1.5, 2] as const;
 const settingsSchema = z.object({
   onboardingStep: z.enum(['language', 'permissions', 'done']),
   language: languageSchema,
-  textScale: z.literal(TEXT_SCALES),
+  textScale: createNumberEnumSchema(TEXT_SCALES),
   highContrast: z.boolean(),
   reduceMotion: z.boolean(),
   autoPlay: z.boolean(),

@@ -1,4 +1,4 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import WifiOff from '@lucide/icons/icons/wifi-off';
 import { useStore } from 'zustand';
 import { useTranslator } from '../../i18n/language-context';
 import { Button } from '../../ui/button';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Signpost from 'lucide-react-native/icons/signpost';
+import Signpost from '@lucide/icons/icons/signpost';
 import { useTranslator } from '../../i18n/language-context';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';

@@ -1,5 +1,5 @@
 import { selectTranslation, type AssetOwner } from '@trails/content';
-import ImageIcon from 'lucide-react-native/icons/image';
+import ImageIcon from '@lucide/icons/icons/image';
 import { StyleSheet, View } from 'react-native';
 import { useLanguageSelection } from '../../i18n/language-context';
 import { Icon } from '../../ui/icon';

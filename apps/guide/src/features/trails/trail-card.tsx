@@ -1,27 +1,32 @@
 import type { Trail } from '@trails/content';
 import { router } from 'expo-router';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import CircleDashed from '@lucide/icons/icons/circle-dashed';
 import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../i18n/language-context';
 import { Badge } from '../../ui/badge';
 import { SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { DownloadBadge } from '../downloads/download-badge';
+import { useVisitedCount } from '../visits/use-visited-point-ids';
 import { Picture } from './picture';
 import { TrailFacts } from './trail-facts';
 
-export function TrailCard({
-  trail,
-  visitedPointIds,
-}: {
-  trail: Trail;
-  visitedPointIds: ReadonlySet<string>;
-}) {
-  const { colors } = useTheme();
+function ProgressBadge({ trail }: { trail: Trail }) {
   const { formatMessage } = useTranslator();
-  const visitedCount = trail.points.filter((point) => visitedPointIds.has(point.id)).length;
+  const visitedCount = useVisitedCount(trail.points);
   const progressKey = trail.kind === 'walk' ? 'trails.visitedProgress' : 'trails.heardProgress';
+  return (
+    <Badge
+      icon={visitedCount > 0 ? CircleCheck : CircleDashed}
+      color={visitedCount > 0 ? 'visited' : 'textMuted'}
+      label={formatMessage(progressKey, { visitedCount, total: trail.points.length })}
+    />
+  );
+}
+
+export function TrailCard({ trail }: { trail: Trail }) {
+  const { colors } = useTheme();
   return (
     <Touchable
       onPress={() => router.push(`/trail/${trail.slug}`)}
@@ -39,11 +44,7 @@ export function TrailCard({
       <View style={styles.text}>
         <TrailFacts trail={trail} />
         <View style={styles.status}>
-          <Badge
-            icon={visitedCount > 0 ? CircleCheck : CircleDashed}
-            color={visitedCount > 0 ? 'visited' : 'textMuted'}
-            label={formatMessage(progressKey, { visitedCount, total: trail.points.length })}
-          />
+          <ProgressBadge trail={trail} />
           <DownloadBadge trail={trail} />
         </View>
       </View>

@@ -1,7 +1,7 @@
-import { selectText, selectTranslation, type Trail } from '@trails/content';
+import { selectText, selectTranslation, type Trail, type Waypoint } from '@trails/content';
 import { router } from 'expo-router';
-import BookOpenText from 'lucide-react-native/icons/book-open-text';
-import Headphones from 'lucide-react-native/icons/headphones';
+import BookOpenText from '@lucide/icons/icons/book-open-text';
+import Headphones from '@lucide/icons/icons/headphones';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useTranslator } from '../../i18n/language-context';
@@ -12,7 +12,7 @@ import { Section } from '../../ui/section';
 import { DownloadPanel } from '../downloads/download-panel';
 import { formatPointDuration } from '../narration/clock-time';
 import { useServices } from '../services';
-import { useVisitedPointIds } from '../visits/use-visited-point-ids';
+import { useVisitedCount } from '../visits/use-visited-point-ids';
 import { DirectionsToStartButton } from '../walk/directions-to-start-button';
 import { StartWalkButton } from '../walk/start-walk-button';
 import { Gallery } from './gallery';
@@ -25,10 +25,23 @@ function getGalleryPaths({ coverImage, gallery, points }: Trail): string[] {
   return [...new Set(coverImage === null ? paths : [coverImage, ...paths])];
 }
 
+function TrailPointRow({ trail, point }: { trail: Trail; point: Waypoint }) {
+  const { narration } = useServices();
+  const { language } = useTranslator();
+  return (
+    <PointRow
+      trail={trail}
+      point={point}
+      isVisited={useVisitedCount([point]) > 0}
+      detail={formatPointDuration(point, language)}
+      onPress={() => narration.openSheet({ trail, point })}
+    />
+  );
+}
+
 export function TrailDetailScreen({ trail }: { trail: Trail }) {
-  const { analytics, narration } = useServices();
+  const { analytics } = useServices();
   const { formatMessage, language } = useTranslator();
-  const visitedPointIds = useVisitedPointIds();
   const isWalk = trail.kind === 'walk';
 
   useEffect(() => analytics.capture('trail_opened', { trailId: trail.id }), [analytics, trail.id]);
@@ -58,14 +71,7 @@ export function TrailDetailScreen({ trail }: { trail: Trail }) {
       <Section title={formatMessage('trails.points')}>
         <View>
           {trail.points.map((point) => (
-            <PointRow
-              key={point.id}
-              trail={trail}
-              point={point}
-              isVisited={visitedPointIds.has(point.id)}
-              detail={formatPointDuration(point, language)}
-              onPress={() => narration.openSheet({ trail, point })}
-            />
+            <TrailPointRow key={point.id} trail={trail} point={point} />
           ))}
         </View>
         <Button

@@ -1,8 +1,8 @@
 import { selectTranslation, type Trail } from '@trails/content';
 import { estimateWalkMinutes } from '@trails/walk';
-import Clock from 'lucide-react-native/icons/clock';
-import Footprints from 'lucide-react-native/icons/footprints';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import Clock from '@lucide/icons/icons/clock';
+import Footprints from '@lucide/icons/icons/footprints';
+import MapPin from '@lucide/icons/icons/map-pin';
 import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../i18n/language-context';
 import { Badge } from '../../ui/badge';

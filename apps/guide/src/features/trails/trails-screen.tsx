@@ -4,7 +4,6 @@ import { LocalizedText } from '../../ui/localized-text';
 import { Screen } from '../../ui/screen';
 import { UpdateBanner } from '../downloads/update-banner';
 import { useGuide, useTrails } from '../downloads/use-trails';
-import { useVisitedPointIds } from '../visits/use-visited-point-ids';
 import { ResumeWalkBanner } from '../walk/resume-walk-banner';
 import { CatalogPlaceholder } from './catalog-placeholder';
 import { TrailCard } from './trail-card';
@@ -13,14 +12,13 @@ export function TrailsScreen() {
   const { formatMessage, language } = useTranslator();
   const guide = useGuide();
   const trails = useTrails();
-  const visitedPointIds = useVisitedPointIds();
   return (
     <Screen title={selectText(guide?.name, language) || formatMessage('tabs.trails')}>
       {guide && <LocalizedText value={guide.tagline} color="textMuted" />}
       <ResumeWalkBanner />
       <UpdateBanner />
       {trails.map((trail) => (
-        <TrailCard key={trail.id} trail={trail} visitedPointIds={visitedPointIds} />
+        <TrailCard key={trail.id} trail={trail} />
       ))}
       {trails.length === 0 && <CatalogPlaceholder />}
     </Screen>

@@ -1,8 +1,15 @@
-import { useMemo } from 'react';
+import type { Waypoint } from '@trails/content';
 import { useStore } from 'zustand';
 import { useServices } from '../services';
 
 export function useVisitedPointIds(): ReadonlySet<string> {
-  const visits = useStore(useServices().visits.state, (state) => state.visits);
-  return useMemo(() => new Set(visits.map((visit) => visit.pointId)), [visits]);
+  return useStore(useServices().visits.pointIds);
+}
+
+/** Renders again only when one of `points` is visited. */
+export function useVisitedCount(points: Waypoint[]): number {
+  return useStore(
+    useServices().visits.pointIds,
+    (pointIds) => points.filter(({ id }) => pointIds.has(id)).length,
+  );
 }

@@ -1,5 +1,6 @@
 import { VISIT_METHODS, type VisitMethod, type Waypoint } from '@trails/content';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
+import { createStore } from 'zustand/vanilla';
 import type { Analytics } from '../../ports/analytics';
 import type { Documents } from '../storage/documents';
 
@@ -20,8 +21,14 @@ export function createVisitStore({ documents, analytics }: { documents: Document
     defaultValue: { visits: [] },
   });
 
+  const pointIds = createStore<ReadonlySet<string>>(() => new Set());
+  document.state.subscribe(({ visits }) =>
+    pointIds.setState(new Set(visits.map(({ pointId }) => pointId)), true),
+  );
+
   return {
     state: document.state,
+    pointIds,
     load: document.load,
 
     /** Captures `point_triggered`, and stores the visit unless the point already has one. */

@@ -1,5 +1,5 @@
-import BatteryWarning from 'lucide-react-native/icons/battery-warning';
-import Smartphone from 'lucide-react-native/icons/smartphone';
+import BatteryWarning from '@lucide/icons/icons/battery-exclamation-point';
+import Smartphone from '@lucide/icons/icons/smartphone';
 import { useStore } from 'zustand';
 import { useTranslator } from '../../i18n/language-context';
 import { Banner } from '../../ui/banner';

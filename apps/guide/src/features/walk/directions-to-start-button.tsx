@@ -1,6 +1,6 @@
 import { hasPosition, type Trail } from '@trails/content';
 import { getRoutePositions } from '@trails/walk';
-import Signpost from 'lucide-react-native/icons/signpost';
+import Signpost from '@lucide/icons/icons/signpost';
 import { useTranslator } from '../../i18n/language-context';
 import { Button } from '../../ui/button';
 import { useServices } from '../services';

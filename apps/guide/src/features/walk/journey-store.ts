@@ -1,6 +1,6 @@
 import { trailSchema, type Trail } from '@trails/content';
 import type { WalkProgress, WalkUpdate } from '@trails/walk';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import {

@@ -7,13 +7,13 @@ import {
   type Fix,
   type WalkProgress,
 } from '@trails/walk';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 /** A longer time without any update is a walk that was left open, and adds nothing to its duration. */
 const MAX_COUNTED_INTERVAL_MS = 3 * 3_600_000;
 
 /** A kept fix. `segmentIndex` increases after each pause. */
-export const trackFixSchema = z.extend(fixSchema, { segmentIndex: z.int() });
+export const trackFixSchema = fixSchema.extend({ segmentIndex: z.number().int() });
 export type TrackFix = z.output<typeof trackFixSchema>;
 
 export const journeyRecordSchema = z.object({
@@ -29,9 +29,9 @@ export const journeyRecordSchema = z.object({
   durationMs: z.number(),
   updatedAtMs: z.number(),
   progress: walkProgressSchema,
-  segmentIndex: z.int(),
+  segmentIndex: z.number().int(),
   /** The track is this many stored chunks, followed by `trackTail`. */
-  trackChunkCount: z.int(),
+  trackChunkCount: z.number().int(),
   trackTail: z.array(trackFixSchema),
 });
 export type JourneyRecord = z.output<typeof journeyRecordSchema>;

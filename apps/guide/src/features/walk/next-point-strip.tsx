@@ -1,7 +1,7 @@
 import type { LocatedWaypoint, Trail } from '@trails/content';
 import { calculateBearingDeg, calculateDistanceM } from '@trails/walk';
-import Check from 'lucide-react-native/icons/check';
-import Navigation2 from 'lucide-react-native/icons/navigation-2';
+import Check from '@lucide/icons/icons/check';
+import Navigation2 from '@lucide/icons/icons/navigation-2';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useTranslator } from '../../i18n/language-context';
@@ -75,7 +75,7 @@ export function NextPointStrip({ trail, visitedPointIds }: { trail: Trail; visit
   const directions =
     previousPoint && previousPoint.id === visitedPointIds.at(-1) ? previousPoint.directions : {};
   return (
-    <View style={styles.strip}>
+    <View>
       <Touchable onPress={() => narration.openSheet({ trail, point })} style={styles.point}>
         <NumberMarker number={point.order} isVisited={false} />
         <View style={styles.fill}>
@@ -92,8 +92,7 @@ export function NextPointStrip({ trail, visitedPointIds }: { trail: Trail; visit
 }
 
 const styles = StyleSheet.create({
-  strip: { gap: SPACING.sm },
-  point: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  point: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingBottom: SPACING.sm },
   direction: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 2 },
   fill: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { selectText } from '@trails/content';
-import Route from 'lucide-react-native/icons/route';
+import Route from '@lucide/icons/icons/route';
 import { useTranslator } from '../../i18n/language-context';
 import { Banner } from '../../ui/banner';
 import { ResumeWalkButton } from './resume-walk-button';

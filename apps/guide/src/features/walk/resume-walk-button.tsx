@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Footprints from 'lucide-react-native/icons/footprints';
+import Footprints from '@lucide/icons/icons/footprints';
 import { useTranslator } from '../../i18n/language-context';
 import { Button } from '../../ui/button';
 import { useServices } from '../services';

@@ -1,6 +1,6 @@
 import { selectText, type Trail } from '@trails/content';
 import { router } from 'expo-router';
-import Footprints from 'lucide-react-native/icons/footprints';
+import Footprints from '@lucide/icons/icons/footprints';
 import { useState } from 'react';
 import { useTranslator } from '../../i18n/language-context';
 import { Button } from '../../ui/button';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { Storage } from '../../ports/storage';
 import type { Documents, StoredDocument } from '../storage/documents';
 import { trackFixSchema, type JourneyRecord, type TrackFix } from './journey';

@@ -1,7 +1,7 @@
-import Locate from 'lucide-react-native/icons/locate';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import LocateOff from 'lucide-react-native/icons/locate-off';
-import Smartphone from 'lucide-react-native/icons/smartphone';
+import Locate from '@lucide/icons/icons/locate';
+import LocateFixed from '@lucide/icons/icons/locate-fixed';
+import LocateOff from '@lucide/icons/icons/locate-off';
+import Smartphone from '@lucide/icons/icons/smartphone';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';

@@ -1,6 +1,6 @@
-import Flag from 'lucide-react-native/icons/flag';
-import Footprints from 'lucide-react-native/icons/footprints';
-import Pause from 'lucide-react-native/icons/pause';
+import Flag from '@lucide/icons/icons/flag';
+import Footprints from '@lucide/icons/icons/footprints';
+import Pause from '@lucide/icons/icons/pause';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../i18n/language-context';

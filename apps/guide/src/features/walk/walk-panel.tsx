@@ -1,6 +1,6 @@
 import type { Trail } from '@trails/content';
-import Pause from 'lucide-react-native/icons/pause';
-import RouteOff from 'lucide-react-native/icons/route-off';
+import Pause from '@lucide/icons/icons/pause';
+import RouteOff from '@lucide/icons/icons/route-off';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslator } from '../../i18n/language-context';
 import { Banner } from '../../ui/banner';

@@ -1,7 +1,7 @@
 import type { Position, Trail } from '@trails/content';
 import { router } from 'expo-router';
-import Camera from 'lucide-react-native/icons/camera';
-import Footprints from 'lucide-react-native/icons/footprints';
+import Camera from '@lucide/icons/icons/camera';
+import Footprints from '@lucide/icons/icons/footprints';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';

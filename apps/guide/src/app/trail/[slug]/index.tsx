@@ -1,4 +1,3 @@
-import { TrailDetailScreen } from '../../../features/trails/trail-detail-screen';
-import { createTrailRoute } from '../../../features/trails/trail-route';
+import { createDeferredRoute } from '../../../shell/deferred';
 
-export default createTrailRoute(TrailDetailScreen);
+export default createDeferredRoute('TrailDetailRoute');

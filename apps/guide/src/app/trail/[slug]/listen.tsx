@@ -1,4 +1,3 @@
-import { ListenScreen } from '../../../features/listen/listen-screen';
-import { createTrailRoute } from '../../../features/trails/trail-route';
+import { createDeferredRoute } from '../../../shell/deferred';
 
-export default createTrailRoute(ListenScreen);
+export default createDeferredRoute('ListenRoute');

@@ -1,4 +1,3 @@
-import { TranscriptScreen } from '../../../features/trails/transcript-screen';
-import { createTrailRoute } from '../../../features/trails/trail-route';
+import { createDeferredRoute } from '../../../shell/deferred';
 
-export default createTrailRoute(TranscriptScreen);
+export default createDeferredRoute('TranscriptRoute');
