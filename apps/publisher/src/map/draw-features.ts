@@ -3,7 +3,14 @@ import type { Canvas } from './canvas';
 import type { AreaFeature, AreaKind, LineFeature, MapFeatures } from './map-data';
 import { calculateSignedArea, formatLine, formatRings, type Point } from './plane-geometry';
 import { buildSeaRings } from './sea';
-import { AREA_STYLES, COLORS, isVisibleAtScale, LINE_STYLES, type StrokedLineKind } from './style';
+import {
+  AREA_STYLES,
+  COLORS,
+  isVisibleAtScale,
+  LINE_STYLES,
+  type LineStyle,
+  type StrokedLineKind,
+} from './style';
 
 const WALKING_METRES_PER_UNIT = 2;
 /** Below 1, so that a line stays visible on an overview and does not swamp a close view. */

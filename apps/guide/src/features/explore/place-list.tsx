@@ -7,7 +7,8 @@ import { PointRow } from '../trails/point-row';
 import { useVisitedPointIds } from '../visits/use-visited-point-ids';
 import type { Place } from './places';
 
-const ROWS_PER_BATCH = 8;
+const INITIAL_ROW_COUNT = 8;
+const ROWS_PER_BATCH = 3;
 /** In screen heights. */
 const RENDER_WINDOW_SIZE = 3;
 
@@ -46,7 +47,7 @@ export function PlaceList<Item extends Place>({ header, places, renderPlace }: P
       renderItem={({ item }) => renderPlace(item)}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      initialNumToRender={ROWS_PER_BATCH}
+      initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={ROWS_PER_BATCH}
       windowSize={RENDER_WINDOW_SIZE}
       automaticallyAdjustKeyboardInsets

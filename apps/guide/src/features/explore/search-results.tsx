@@ -5,8 +5,9 @@ import { LoadingState } from '../../ui/loading-state';
 import { Text } from '../../ui/text';
 import { PlaceList, PlaceRow } from './place-list';
 import type { Place } from './places';
-import { findSnippet, searchPlaces, type IndexedPlace } from './search';
+import { searchPlaces, type IndexedPlace } from './search';
 import { parseQuery, type SearchTerm } from './search-terms';
+import { findSnippet } from './snippet';
 
 const ResultRow = memo(function ResultRow({ trail, point, terms }: Place & { terms: SearchTerm[] }) {
   const { language } = useTranslator();

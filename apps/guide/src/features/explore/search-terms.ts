@@ -14,10 +14,10 @@ const MUTATIONS: [radical: RegExp, mutated: string[]][] = [
 /** The mutations of a shorter term would match too many unrelated words. */
 const MIN_MUTATED_LENGTH = 3;
 
-/** One word of a query. Each form starts with a space, so that it matches only the start of a word. */
+/** One word of a query. Its patterns match the start of a word in normalized text. */
 export interface SearchTerm {
-  exactForm: string;
-  mutatedForms: string[];
+  exactPattern: RegExp;
+  mutatedPattern: RegExp | null;
 }
 
 /** Returns the words of `text`, each after a space, in lower case and without accents or apostrophes. */
@@ -32,13 +32,22 @@ export function normalizeText(text: string): string {
 function listMutatedForms(word: string): string[] {
   if (word.length < MIN_MUTATED_LENGTH) return [];
   return MUTATIONS.filter(([radical]) => radical.test(word)).flatMap(([radical, mutations]) =>
-    mutations.map((mutation) => ` ${word.replace(radical, mutation)}`),
+    mutations.map((mutation) => word.replace(radical, mutation)),
   );
+}
+
+/** `word` is normalized: it has only letters and digits, so it needs no escaping. */
+function createTerm(word: string): SearchTerm {
+  const mutatedForms = listMutatedForms(word);
+  return {
+    exactPattern: new RegExp(` ${word}`),
+    mutatedPattern: mutatedForms.length > 0 ? new RegExp(` (?:${mutatedForms.join('|')})`) : null,
+  };
 }
 
 export function parseQuery(query: string): SearchTerm[] {
   const words = normalizeText(query)
     .split(' ')
     .filter((word) => word !== '');
-  return [...new Set(words)].map((word) => ({ exactForm: ` ${word}`, mutatedForms: listMutatedForms(word) }));
+  return [...new Set(words)].map(createTerm);
 }

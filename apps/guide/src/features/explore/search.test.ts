@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
-import { findSnippet, indexPlace, searchPlaces } from './search';
+import { indexPlace, searchPlaces } from './search';
 import { parseQuery } from './search-terms';
+import { findSnippet } from './snippet';
 
 const points = [
   {

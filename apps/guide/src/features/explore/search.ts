@@ -1,5 +1,4 @@
-import { getOtherLanguage, LANGUAGES, type Language, type Waypoint } from '@trails/content';
-import { convertMarkdownToText } from '@trails/content/markdown';
+import { LANGUAGES, type Language } from '@trails/content';
 import type { Place } from './places';
 import { normalizeText, type SearchTerm } from './search-terms';
 
@@ -9,8 +8,6 @@ const OWN_LANGUAGE_BONUS = 1;
 const TITLE_BONUS = 4;
 const EXACT_FORM_BONUS = 2;
 
-const SNIPPET_WORDS_BEFORE = 3;
-const SNIPPET_WORD_COUNT = 10;
 const LINK_DESTINATION = /\]\([^\s()]*\)/g;
 
 interface IndexedText {
@@ -34,11 +31,13 @@ export function indexPlace({ trail, point }: Place): IndexedPlace {
   return { trail, point, texts };
 }
 
-function findMatch(normalizedText: string, language: Language, term: SearchTerm): 'exact' | 'mutated' | null {
-  if (normalizedText.includes(term.exactForm)) return 'exact';
-  return language === 'cy' && term.mutatedForms.some((form) => normalizedText.includes(form))
-    ? 'mutated'
-    : null;
+export function findMatch(
+  normalizedText: string,
+  language: Language,
+  term: SearchTerm,
+): 'exact' | 'mutated' | null {
+  if (term.exactPattern.test(normalizedText)) return 'exact';
+  return language === 'cy' && term.mutatedPattern?.test(normalizedText) ? 'mutated' : null;
 }
 
 /** Returns 0 if `text` does not contain `term`. */
@@ -71,28 +70,4 @@ export function searchPlaces(index: IndexedPlace[], terms: SearchTerm[], appLang
     .filter(({ score }) => score > 0)
     .sort((first, second) => second.score - first.score)
     .map(({ place }) => place);
-}
-
-/** Returns the transcript's words around the first term that the title lacks, or null if there is none. */
-export function findSnippet(
-  point: Waypoint,
-  terms: SearchTerm[],
-  appLanguage: Language,
-): { value: string; language: Language } | null {
-  const title = normalizeText(point.title[appLanguage] ?? '');
-  const otherTerms = terms.filter((term) => findMatch(title, appLanguage, term) === null);
-  if (otherTerms.length === 0) return null;
-
-  for (const language of [appLanguage, getOtherLanguage(appLanguage)]) {
-    const words = convertMarkdownToText(point.transcript[language] ?? '').split(/\s+/);
-    const matchIndex = words.findIndex((word) =>
-      otherTerms.some((term) => findMatch(normalizeText(word), language, term)),
-    );
-    if (matchIndex === -1) continue;
-    const startIndex = Math.max(0, matchIndex - SNIPPET_WORDS_BEFORE);
-    const endIndex = startIndex + SNIPPET_WORD_COUNT;
-    const excerpt = (startIndex > 0 ? '…' : '') + words.slice(startIndex, endIndex).join(' ');
-    return { value: endIndex < words.length ? excerpt.replace(/[.,:;]?$/, '…') : excerpt, language };
-  }
-  return null;
 }

@@ -31,6 +31,8 @@ const PADDING_WITH_CONTROLS: Padding = {
   top: CONTROL_CLEARANCE,
   right: CONTROL_CLEARANCE,
 };
+/** A portrait map has the height to centre its content vertically. */
+const PORTRAIT_PADDING: Padding = { ...PADDING_WITH_CONTROLS, bottom: CONTROL_CLEARANCE };
 
 const PAN_BUTTONS = [
   { labelKey: 'map.moveWest', icon: ChevronLeft, direction: { x: -1, y: 0 } },
@@ -40,8 +42,9 @@ const PAN_BUTTONS = [
 ] as const;
 
 /** Returns the padding that keeps a fitted pin whole and clear of the controls. */
-export function getMapPadding(hasControls: boolean): Padding {
-  return hasControls ? PADDING_WITH_CONTROLS : PADDING_WITHOUT_CONTROLS;
+export function getMapPadding(size: Size, hasControls: boolean): Padding {
+  if (!hasControls) return PADDING_WITHOUT_CONTROLS;
+  return size.height > size.width ? PORTRAIT_PADDING : PADDING_WITH_CONTROLS;
 }
 
 interface MapControlsProps {

@@ -55,7 +55,7 @@ export function MapView({
   const { camera, limits, hasMoved, isFollowing, actions, showCluster } = useMapCamera({
     content,
     size,
-    padding: getMapPadding(!isPreview),
+    padding: getMapPadding(size, !isPreview),
     isConfined: mode === 'offline',
     userPosition: isMeasured ? fix : null,
     isInitiallyFollowing,

@@ -21,7 +21,7 @@ const SPREAD_RULES = [
 ];
 const LAYOUT_ZOOM_STEP = 0.25;
 /** Markers this many points outside the viewport are mounted, so that they are ready for a drag. */
-const OVERSCAN = 200;
+const OVERSCAN = 120;
 
 export interface MarkerOptions {
   visitedPointIds: ReadonlySet<string>;

@@ -29,13 +29,14 @@ export function useMapLines(
     ],
     [routes, track, colors],
   );
-  return useMemo(
-    () =>
-      leaderLines.length > 0
-        ? [...routeLines, ...createLines('leader', leaderLines, colors.text, 2)]
-        : routeLines,
-    [routeLines, leaderLines, colors],
-  );
+  return useMemo(() => {
+    if (leaderLines.length === 0) return routeLines;
+    return [
+      ...routeLines,
+      ...createLines('leaderOutline', leaderLines, MAP_COLORS.outline, 4),
+      ...createLines('leader', leaderLines, colors.text, 2),
+    ];
+  }, [routeLines, leaderLines, colors]);
 }
 
 export function useUserLocation(fix: Fix | null): MapUserLocation | null {
