@@ -25,7 +25,7 @@ for (const build of ['dev', 'production']) {
       );
       // The app preloads its lazy screens shortly after it starts.
       await page.waitForFunction(() =>
-        performance.getEntriesByType('resource').some(({ name }) => name.includes('walk-screen')),
+        performance.getEntriesByType('resource').some(({ name }) => name.includes('/deferred-')),
       );
 
       await context.setOffline(true);
@@ -71,16 +71,21 @@ test('a download is refused when space is low', async ({ page }) => {
   ).toBeVisible();
 });
 
-test('exceeding the quota mid-download is reported as a lack of space', async ({
-  baseURL,
-  context,
-  page,
-}) => {
-  await page.evaluate('void (navigator.storage.estimate = async () => ({}))');
-  const session = await context.newCDPSession(page);
-  await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 500_000 });
-  await startDownload(page);
-  await expect(getVisibleText(page, /^There is not enough space/)).toBeVisible();
+test.describe('with a quota below the size of the trail', () => {
+  // Chromium caches the available space at the first write, so the quota is set before the app opens.
+  test.use({
+    page: async ({ baseURL, context, page }, use) => {
+      const session = await context.newCDPSession(page);
+      await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 500_000 });
+      await use(page);
+    },
+  });
+
+  test('a failed write mid-download is reported as a lack of space', async ({ page }) => {
+    await page.evaluate('void (navigator.storage.estimate = async () => ({}))');
+    await startDownload(page);
+    await expect(getVisibleText(page, /^There is not enough space/)).toBeVisible();
+  });
 });
 
 test('a download asks for persistent storage', async ({ page }) => {

@@ -56,7 +56,8 @@ export function createNativeDownloader(): Downloader {
 
   /** The library discards the events of an earlier launch's task until it has been attached again. */
   async function attachExistingTasks(): Promise<void> {
-    // Notifications stay off, which is the default: they would appear once per file, in English.
+    // Progress notifications stay off, because each file would get its own. Android still shows the
+    // library's foreground service notification, whose English text cannot be configured.
     setConfig({ progressInterval: PROGRESS_INTERVAL_MS, progressMinBytes: PROGRESS_MIN_BYTES });
     (await getExistingDownloadTasks()).forEach(attachTask);
   }

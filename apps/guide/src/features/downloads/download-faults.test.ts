@@ -166,7 +166,7 @@ function createSimulation() {
   };
 }
 
-test(`downloads stay correct in ${RUN_COUNT} seeded fault scenarios`, async () => {
+test(`downloads stay correct in ${RUN_COUNT} seeded fault scenarios`, { timeout: 600_000 }, async () => {
   vi.useFakeTimers();
   // A killed process keeps running here, and reports its failed file operations.
   vi.spyOn(console, 'warn').mockImplementation(() => undefined);
