@@ -4,7 +4,8 @@ import path from 'node:path';
 import { onTestFinished } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { parse } from 'yaml';
-import { importTrail, previewImport } from '../../apps/publisher/src/import/import-trail';
+import { importTrail } from '../../apps/publisher/src/import/import-trail';
+import { previewImport } from '../../apps/publisher/src/import/preview-import';
 
 export function createGpx(body) {
   return `<?xml version="1.0"?>

@@ -8,3 +8,8 @@ export function formatByteCount(byteCount: number): string {
     ? `${Math.ceil(byteCount / 1000)} KB`
     : `${Math.ceil(byteCount / 100_000) / 10} MB`;
 }
+
+/** Rounds metres up, so that a distance over a limit never reads as equal to it. */
+export function formatDistance(distanceM: number): string {
+  return distanceM < 1000 ? `${Math.ceil(distanceM)} m` : `${(distanceM / 1000).toFixed(1)} km`;
+}

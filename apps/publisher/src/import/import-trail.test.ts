@@ -131,6 +131,12 @@ describe('photos and recordings', () => {
     ]);
   });
 
+  test('are found by file name when a cell holds a path from another computer', async () => {
+    fixture.writeInputs({ 'photos/tower.jpg': 'a' });
+    const { changedPaths } = await fixture.importFiles(createPhotoSheet('D:\\Trails\\Pictures\\tower.jpg'));
+    expect(changedPaths).toContainEqual(expect.stringContaining('images/tower-'));
+  });
+
   test.each([
     ['absent.jpg', 'there is no file'],
     ['../outside.jpg', 'leads outside'],

@@ -20,8 +20,8 @@ export function addErrorLocation<Result>(location: string, action: () => Result)
 /** Collects the messages of one import, so that the publisher sees every problem at once. */
 export interface Messages {
   errors: string[];
-  /** A cure that several errors share, printed once after them. */
-  cure?: string;
+  /** A fix that several errors share, printed once after them. */
+  fix?: string;
   notes: string[];
 }
 
@@ -30,10 +30,10 @@ export function formatLines(lines: string[]): string {
   return lines.join('\n').replace(/(?!\n)\p{Cc}/gu, ' ');
 }
 
-export function assertNoErrors({ errors, cure }: Messages): void {
+export function assertNoErrors({ errors, fix }: Messages): void {
   if (errors.length === 0) return;
   const lines = errors.slice(0, MAX_LISTED_PROBLEM_COUNT);
   if (errors.length > lines.length) lines.push(`There are ${errors.length - lines.length} more problems.`);
-  if (cure) lines.push(cure);
+  if (fix) lines.push(fix);
   throw new UserError(formatLines([...lines, 'Nothing was imported.']));
 }

@@ -2,22 +2,16 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { idSchema } from '@trails/content';
 import { calculatePathLengthM } from '@trails/walk';
-import { formatCount } from '../cli/format';
+import { formatCount, formatDistance } from '../cli/format';
 import { runWithProgress } from '../cli/progress';
 import { UserError } from '../cli/user-error';
 import { getTrailFilePath, GUIDE_FILE_PATH } from '../source/layout';
 import type { ImportCommandOptions } from './command';
-import {
-  importTrail,
-  previewImport,
-  type ImportPreview,
-  type ImportResult,
-  type ReadOptions,
-} from './import-trail';
+import type { ImportResult } from './import-trail';
 import { listChangedFields } from './merge/trail-point';
 import { describeFields, getDisplayTitle } from './point-values';
+import { previewImport, type ImportPreview, type ReadOptions } from './preview-import';
 import { formatLines } from './problems';
-import { formatDistance } from './values/format-distance';
 import { createSlug } from './values/text';
 
 function formatJson({ route, points }: ImportPreview): string {
@@ -94,6 +88,8 @@ export async function runImport(filePaths: string[], options: ImportCommandOptio
       `--trail takes only letters without accents, digits and hyphens, such as ${createSlug(slug, 'riverside')}.`,
     );
   }
+  // Loaded on demand, because a preview needs neither the YAML library nor the content schemas.
+  const { importTrail } = await import('./import-trail');
   const result = await runWithProgress((onProgress) =>
     importTrail({
       ...readOptions,

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { calculatePathLengthM } from '@trails/walk';
 import { describe, expect, test } from 'vitest';
-import { previewImport } from './import-trail';
+import { previewImport } from './preview-import';
 
 const SHARED_DIRECTORY = path.resolve(import.meta.dirname, '../../../../../shared');
 const previewSample = (name) =>

@@ -16,6 +16,8 @@ test.each([
   ['Disgrifiad', 'text.cy'],
   ['Welsh audio file', 'audio.cy'],
   ['Photo 2', 'photo'],
+  ['Photo(s)', 'photo'],
+  ['Recordiad(au) Saesneg', 'audio.en'],
   ['Lledred / Latitude', 'latitude'],
   ['Longitude (WGS84)', 'longitude'],
   ['Lat/Long', 'coordinates'],

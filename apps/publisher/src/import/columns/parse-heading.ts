@@ -22,9 +22,14 @@ for (const type of Object.keys(HEADING_NAMES) as ColumnType[]) {
 }
 
 const MAX_HEADING_LENGTH = 100;
+/** Matches the suffix of `Photo(s)` and `Llun(iau)`. */
+const OPTIONAL_PLURAL_PATTERN = /\((s|i?au)\)/gi;
 
 function normalizeHeading(text: string): { name: string; namedLanguages: Language[] } {
-  const words = normalizeWords(text.replace(/(?<=\p{Ll})(?=\p{Lu})|(?<=\p{L})(?=\d)/gu, ' ')).split(' ');
+  const singularText = text.replace(OPTIONAL_PLURAL_PATTERN, '');
+  const words = normalizeWords(singularText.replace(/(?<=\p{Ll})(?=\p{Lu})|(?<=\p{L})(?=\d)/gu, ' ')).split(
+    ' ',
+  );
   const findLanguage = (word: string) =>
     LANGUAGES.find((language) => LANGUAGE_WORDS[language].includes(word));
   const otherWords = words.filter((word) => !findLanguage(word));

@@ -1,7 +1,7 @@
 import type { Position } from '@trails/content';
 import { calculateDistanceM } from '@trails/walk';
+import { formatDistance } from '../../cli/format';
 import { UserError } from '../../cli/user-error';
-import { formatDistance } from '../values/format-distance';
 import {
   isCoarseGridReference,
   parseEastingNorthing,

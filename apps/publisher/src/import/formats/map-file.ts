@@ -3,30 +3,27 @@ import type { GeoJsonProperties, Geometry, Position as Coordinates } from 'geojs
 import { UserError } from '../../cli/user-error';
 import { addErrorLocation } from '../problems';
 import { convertNationalGrid, createPosition } from '../values/position';
-import { readGeoJsonFile, type GeoJsonContent } from './geojson';
-import { readGpxFile } from './gpx';
+import type { GeoJsonContent } from './geojson';
 import type { SourceContent, SourceLine } from './source-content';
 
-/** Loaded on demand, because every `check` and `publish` reads a route and most are GPX. */
-const loadKmlReader = () => import('./kml');
-
+// Each reader is loaded on demand, so that a command starts without the libraries of the other formats.
 const READERS_BY_EXTENSION: Record<string, (filePath: string) => Promise<GeoJsonContent>> = {
-  '.gpx': readGpxFile,
-  '.kml': async (filePath) => (await loadKmlReader()).readKmlFile(filePath),
-  '.kmz': async (filePath) => (await loadKmlReader()).readKmzFile(filePath),
-  '.geojson': readGeoJsonFile,
-  '.json': readGeoJsonFile,
+  '.gpx': async (filePath) => (await import('./gpx')).readGpxFile(filePath),
+  '.kml': async (filePath) => (await import('./kml')).readKmlFile(filePath),
+  '.kmz': async (filePath) => (await import('./kml')).readKmzFile(filePath),
+  '.geojson': async (filePath) => (await import('./geojson')).readGeoJsonFile(filePath),
+  '.json': async (filePath) => (await import('./geojson')).readGeoJsonFile(filePath),
 };
 
 export const MAP_FILE_EXTENSIONS = Object.keys(READERS_BY_EXTENSION);
 
-/** Why a KML feature is not imported, by togeojson's `@geometry-type`. */
+/** Why a KML feature is not imported, by its element name. */
 const UNSUPPORTED_KML_NOTES = new Map([
   [
-    'networklink',
+    'NetworkLink',
     'a network link to a map online, not the map itself. Export it again with "Keep data up to date" unticked.',
   ],
-  ['groundoverlay', 'an image overlay, which is not imported.'],
+  ['GroundOverlay', 'an image overlay, which is not imported.'],
 ]);
 
 interface GeometryPart {
@@ -63,6 +60,7 @@ function flattenProperties(properties: GeoJsonProperties): Map<string, string> {
   for (const [key, value] of Object.entries(properties ?? {})) {
     if (isCellValue(value)) cells.set(key, String(value));
     else if (Array.isArray(value)) cells.set(key, value.filter(isCellValue).join('\n'));
+    // togeojson, which geojson.io uses to convert KML, wraps an HTML description in an object.
     else if (value?.['@type'] === 'html') cells.set(key, String(value.value));
     else {
       for (const [nestedKey, nestedValue] of Object.entries(value ?? {})) {
@@ -94,7 +92,7 @@ export async function readMapFile(filePath: string): Promise<SourceContent> {
       (cellsByHeading.get('name') ?? cellsByHeading.get('Name'))?.replace(/\p{Cc}/gu, ' ').trim() ||
       undefined;
     const location = `${filePath}, ${name ? `"${name}"` : `item ${index + 1}`}`;
-    const unsupportedNote = UNSUPPORTED_KML_NOTES.get(properties?.['@geometry-type']);
+    const unsupportedNote = UNSUPPORTED_KML_NOTES.get(properties?.kmlType);
     if (unsupportedNote) {
       content.notes.push(`${location}: ${unsupportedNote}`);
       continue;

@@ -1,10 +1,8 @@
 import path from 'node:path';
 import { UserError } from '../../cli/user-error';
-import { readCsvFile } from './csv';
 import { MAP_FILE_EXTENSIONS, readMapFile } from './map-file';
 import type { SourceContent } from './source-content';
 import { convertWorksheet } from './worksheet';
-import { readXlsxFile } from './xlsx';
 
 const CSV_EXTENSIONS = ['.csv', '.tsv', '.txt'];
 const WORKBOOK_EXTENSIONS = ['.xlsx', '.xlsm'];
@@ -12,8 +10,12 @@ const WORKBOOK_EXTENSIONS = ['.xlsx', '.xlsm'];
 async function readByExtension(filePath: string, sheetNames: string[]): Promise<SourceContent[]> {
   const extension = path.extname(filePath).toLowerCase();
   if (MAP_FILE_EXTENSIONS.includes(extension)) return [await readMapFile(filePath)];
-  if (CSV_EXTENSIONS.includes(extension)) return [convertWorksheet(await readCsvFile(filePath))];
+  if (CSV_EXTENSIONS.includes(extension)) {
+    const { readCsvFile } = await import('./csv');
+    return [convertWorksheet(await readCsvFile(filePath))];
+  }
   if (WORKBOOK_EXTENSIONS.includes(extension)) {
+    const { readXlsxFile } = await import('./xlsx');
     const { worksheets, notes } = await readXlsxFile(filePath, sheetNames);
     const sources = worksheets.map(convertWorksheet);
     sources[0]?.notes.push(...notes);

@@ -25,7 +25,7 @@ describe('CSV', () => {
     expect(await previewValues({ 'places.csv': content })).toEqual(EXPECTED_VALUES);
   });
 
-  test('refuses Windows-1252 with the cure', async () => {
+  test('refuses Windows-1252 with the fix', async () => {
     const content = Buffer.from('Enw,Lat,Long\nGlan y Môr,51.62,-3.94', 'latin1');
     await expect(previewFiles({ 'places.csv': content })).rejects.toThrow(/row 2: .*not UTF-8.*CSV UTF-8/);
   });
@@ -111,7 +111,7 @@ describe('CSV', () => {
 });
 
 describe('XLSX', () => {
-  const placeRows = [
+  const pointRows = [
     ['Our places'],
     [],
     ['Enw', 'Name', 'Lat', 'Long'],
@@ -119,12 +119,12 @@ describe('XLSX', () => {
   ];
 
   test('finds the sheet that lists places', async () => {
-    const workbook = await createWorkbook({ 'Read me': [['Fill in the next sheet']], Places: placeRows });
+    const workbook = await createWorkbook({ 'Read me': [['Fill in the next sheet']], Places: pointRows });
     expect(await previewValues({ 'places.xlsx': workbook })).toEqual(EXPECTED_VALUES);
   });
 
   test('asks which sheet to read if several list places', async () => {
-    const workbook = await createWorkbook({ Canal: placeRows, Docks: placeRows });
+    const workbook = await createWorkbook({ Canal: pointRows, Docks: pointRows });
     await expect(previewFiles({ 'places.xlsx': workbook })).rejects.toThrow(/"Canal", "Docks".*--sheet/);
   });
 
@@ -145,14 +145,14 @@ describe('XLSX', () => {
   });
 
   test('names the sheet and row of a bad cell', async () => {
-    const workbook = await createWorkbook({ Places: [...placeRows, ['Cei', 'Quay', 151.62, -3.94]] });
+    const workbook = await createWorkbook({ Places: [...pointRows, ['Cei', 'Quay', 151.62, -3.94]] });
     await expect(previewFiles({ 'places.xlsx': workbook })).rejects.toThrow(
       'sheet "Places", row 5: latitude 151.62',
     );
   });
 
   test('refuses a sheet with a cell in its far corner', async () => {
-    const entries = unzipSync(await createWorkbook({ Places: placeRows }));
+    const entries = unzipSync(await createWorkbook({ Places: pointRows }));
     const farRow = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
     const sheetXml = strFromU8(entries['xl/worksheets/sheet1.xml']).replace('</sheetData>', farRow);
     const workbook = zipSync({ ...entries, 'xl/worksheets/sheet1.xml': strToU8(sheetXml) });

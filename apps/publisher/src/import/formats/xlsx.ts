@@ -1,6 +1,7 @@
 import readExcelFile from 'read-excel-file/universal';
 import { UserError } from '../../cli/user-error';
-import { extractArchive, getErrorMessage, readInputFile } from './input-file';
+import { extractArchive } from './archive';
+import { getErrorMessage, readInputFile } from './input-file';
 import { findHeadingRow, MAX_SHEET_MB, type Worksheet } from './worksheet';
 
 /** read-excel-file allocates every cell up to a worksheet's last used row and column. */
@@ -62,16 +63,16 @@ export async function readXlsxFile(
     return { worksheets, notes: [] };
   }
 
-  const placeSheets = allSheets.filter(({ rows }) => findHeadingRow(rows));
-  if (placeSheets.length > 1) {
+  const pointSheets = allSheets.filter(({ rows }) => findHeadingRow(rows));
+  if (pointSheets.length > 1) {
     throw new UserError(
-      `${filePath}: the sheets ${listNames(placeSheets)} all list places. ` +
+      `${filePath}: the sheets ${listNames(pointSheets)} all list places. ` +
         'Import with --sheet NAME for each sheet that belongs to this trail.',
     );
   }
-  const skippedSheets = allSheets.filter((sheet) => sheet.rows.length > 0 && !placeSheets.includes(sheet));
+  const skippedSheets = allSheets.filter((sheet) => sheet.rows.length > 0 && !pointSheets.includes(sheet));
   return {
-    worksheets: placeSheets.length > 0 ? placeSheets : allSheets,
+    worksheets: pointSheets.length > 0 ? pointSheets : allSheets,
     notes: skippedSheets.map(
       ({ location }) => `${location}: left out, because it has no headings for places.`,
     ),

@@ -3,7 +3,7 @@ import { getOtherLanguage, LANGUAGES } from '@trails/content';
 import { listFields, type FieldName, type ImportedPoint, type PointImage } from '../point-values';
 import { removeContentHash } from '../trail/media-name';
 import { normalizeWords } from '../values/text';
-import { hashCells } from './import-history';
+import { hashCells } from './hash-cells';
 import type { SourceKind, TrailPoint } from './trail-point';
 
 /** Fills whatever `images` leaves blank from the current image of the same name. */

@@ -1,6 +1,4 @@
 import * as z from 'zod/mini';
-import { calculateSha256 } from '../../media/hash';
-import { listFields, type ImportedPoint } from '../point-values';
 
 const sourceHistorySchema = z.object({
   /** The point's index in the source. */
@@ -26,14 +24,3 @@ export const importHistorySchema = z.object({
 
 export type ImportHistory = z.output<typeof importHistorySchema>;
 export type PointHistory = z.output<typeof pointHistorySchema>;
-
-const HASH_LENGTH = 16;
-
-export function hashValue(value: unknown): string {
-  return calculateSha256(JSON.stringify(value)).slice(0, HASH_LENGTH);
-}
-
-export function hashCells({ values, reference }: ImportedPoint): Record<string, string> {
-  const hashes = Object.fromEntries(listFields(values).map((field) => [field, hashValue(values[field])]));
-  return reference ? { ...hashes, reference: hashValue(reference) } : hashes;
-}

@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@trails/content';
 import type { ImportedPoint, PointValues } from '../point-values';
 import { normalizeWords } from '../values/text';
-import { hashCells, hashValue } from './import-history';
+import { hashCells, hashValue } from './hash-cells';
 import type { SourceKind, TrailPoint } from './trail-point';
 
 /** What can identify an imported point or a trail's point. */

@@ -3,7 +3,7 @@ import { calculateDistanceM } from '@trails/walk';
 import { MAX_POSITION_DISAGREEMENT_M } from '../columns/read-position';
 import type { ImportedPoint } from '../point-values';
 import { normalizeWords } from '../values/text';
-import { hashValue } from './import-history';
+import { hashValue } from './hash-cells';
 import {
   combineKeys,
   identifyImportedPoint,
@@ -29,7 +29,7 @@ function calculateSeparationM(
 }
 
 /** False if the two are different places although they share a key, such as two plaques called "Plaque". */
-function canBeSamePlace(imported: ImportedPoint, point: TrailPoint, kind: SourceKind): boolean {
+function canBeSamePoint(imported: ImportedPoint, point: TrailPoint, kind: SourceKind): boolean {
   const isDistant = (calculateSeparationM(imported, point) ?? 0) > MAX_POSITION_DISAGREEMENT_M;
   const lastReferenceHash = point.history[kind]?.hashes.reference;
   if (isDistant && lastReferenceHash && isStableReference(imported.reference)) {
@@ -70,7 +70,7 @@ export function matchPoints(
     if (
       !unmatchedImports.has(imported) ||
       !unmatchedPoints.has(point) ||
-      !canBeSamePlace(imported, point, kind)
+      !canBeSamePoint(imported, point, kind)
     )
       return;
     matches.set(imported, point);

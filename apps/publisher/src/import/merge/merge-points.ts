@@ -1,8 +1,8 @@
 import { calculateDistanceM } from '@trails/walk';
+import { formatDistance } from '../../cli/format';
 import { MAX_POSITION_DISAGREEMENT_M } from '../columns/read-position';
 import { describeFields, type ImportedPoint } from '../point-values';
 import type { Messages } from '../problems';
-import { formatDistance } from '../values/format-distance';
 import { applyValues } from './apply-values';
 import { matchPoints } from './match-points';
 import type { SourceKind, TrailPoint } from './trail-point';

@@ -1,11 +1,11 @@
 import type { Position } from '@trails/content';
 import { calculateDistanceM, calculatePathLengthM } from '@trails/walk';
+import { formatDistance } from '../../cli/format';
 import { UserError } from '../../cli/user-error';
 import type { SourceLine } from '../formats/source-content';
-import { formatDistance } from '../values/format-distance';
 import { arrangeSegments, findGaps, type Segment } from './arrange-segments';
 
-export const DEFAULT_MAX_GAP_M = 100;
+const DEFAULT_MAX_GAP_M = 100;
 const MAX_SEGMENT_COUNT = 1_000;
 /** A longer step between two fixes of a recording is lost signal, not a path. */
 const MAX_RECORDED_STEP_M = 500;
@@ -53,10 +53,10 @@ function selectLines(lines: NumberedLine[], selectors: string[]): NumberedLine[]
 
 /** Returns why `line` is not part of the route by default, or undefined if it is. */
 function getExclusionReason(line: NumberedLine, hasTrack: boolean): string | undefined {
-  const cure = `To use it as the route, import with --line ${line.number}.`;
+  const fix = `To use it as the route, import with --line ${line.number}.`;
   if (line.lengthM < MIN_SEGMENT_LENGTH_M) return 'it never moves from one spot.';
-  if (line.kind === 'outline') return `it is the outline of an area. ${cure}`;
-  if (line.kind === 'plan' && hasTrack) return `it is a planned route, and there is also a track. ${cure}`;
+  if (line.kind === 'outline') return `it is the outline of an area. ${fix}`;
+  if (line.kind === 'plan' && hasTrack) return `it is a planned route, and there is also a track. ${fix}`;
   return undefined;
 }
 

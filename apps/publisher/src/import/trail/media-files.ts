@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { readdir, realpath, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { UserError } from '../../cli/user-error';
@@ -10,12 +11,12 @@ const MEDIA_TYPES = {
   image: {
     directory: 'images',
     extensions: ['.jpg', '.jpeg', '.png', '.webp', '.svg', '.tif', '.tiff', '.gif', '.avif'],
-    cure: 'Save it as JPEG. On an iPhone, Settings > Camera > Formats > Most Compatible takes JPEG instead of HEIC.',
+    fix: 'Save it as JPEG. On an iPhone, Settings > Camera > Formats > Most Compatible takes JPEG instead of HEIC.',
   },
   audio: {
     directory: 'audio',
     extensions: ['.mp3', '.m4a', '.wav', '.aac', '.mp4'],
-    cure: 'Export it as MP3, M4A or WAV.',
+    fix: 'Export it as MP3, M4A or WAV.',
   },
 };
 export type MediaType = keyof typeof MEDIA_TYPES;
@@ -23,6 +24,12 @@ export type MediaType = keyof typeof MEDIA_TYPES;
 /** Compares names as Windows and macOS do, since the sheet was probably written on one of them. */
 function normalizeFileName(name: string): string {
   return path.posix.normalize(name.replaceAll('\\', '/')).normalize('NFC').toLowerCase();
+}
+
+/** An absolute path that does not exist was written on another computer, so only its file name applies. */
+function getRelativeName(name: string, sheetDirectory: string): string {
+  if (!path.win32.isAbsolute(name)) return name;
+  return existsSync(name) ? path.relative(sheetDirectory, name) : path.win32.basename(name);
 }
 
 /** Finds the photos and recordings that cells name, and plans their copies into a trail's directory. */
@@ -57,8 +64,7 @@ export function createMediaCollector(trailDirectory: string) {
 
   /** Looks beside the sheet, then in the directories beside it, then in the trail's directory. */
   async function findFile(name: string, sheetDirectory: string, type: MediaType): Promise<string> {
-    const relativeName = path.isAbsolute(name) ? path.relative(sheetDirectory, name) : name;
-    const segments = normalizeFileName(relativeName).split('/');
+    const segments = normalizeFileName(getRelativeName(name, sheetDirectory)).split('/');
     const outsideMessage = `"${name}" leads outside the folder of the spreadsheet. Copy the file into that folder.`;
     if (segments[0] === '..') throw new UserError(outsideMessage);
 
@@ -82,10 +88,10 @@ export function createMediaCollector(trailDirectory: string) {
 
   /** Returns the path by which trail.yaml will refer to the file `name`. */
   async function addFile(name: string, sheetDirectory: string, type: MediaType): Promise<string> {
-    const { directory, extensions, cure } = MEDIA_TYPES[type];
+    const { directory, extensions, fix } = MEDIA_TYPES[type];
     const sourcePath = await findFile(name, sheetDirectory, type);
     if (!extensions.includes(path.extname(sourcePath).toLowerCase())) {
-      throw new UserError(`"${name}" is in a format that cannot be published. ${cure}`);
+      throw new UserError(`"${name}" is in a format that cannot be published. ${fix}`);
     }
     const stats = await stat(sourcePath).catch(() => undefined);
     if (!stats?.isFile()) throw new UserError(`"${name}" is not a readable file.`);
