@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { FRAME_SIZE_PX } from '../media/encode-image';
+import { FRAME_SIZE_PX } from '../media/image-formats';
 import { hasTranslation, type SourceFrame, type SourceGuide, type SourceImage } from '../source/model';
 
 const FRAME_ASPECT_TOLERANCE = 0.01;

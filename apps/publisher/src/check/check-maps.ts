@@ -1,9 +1,8 @@
-import type { Position } from '@trails/content';
-import { findUncoveredPositions } from '../map';
+import { isWithinBounds, type Position } from '@trails/content';
+import { findUncoveredPositions } from '../map/map-data';
 import type { BuildCache } from '../source/build-cache';
 import { getPointPositions } from '../source/model';
 import type { SourceGuide, SourceMapData, SourceMapImage, SourceTrail } from '../source/model';
-import { isWithinBounds } from './check-positions';
 
 /** A point that is far from the route is already reported, so the route stands for the whole walk. */
 function getCheckedPositions(trail: SourceTrail): Position[] {

@@ -1,5 +1,6 @@
-import type { Bounds, Position } from '@trails/content';
+import { isWithinBounds, type Bounds, type Position } from '@trails/content';
 import { calculateDistanceM, projectOntoRoute } from '@trails/walk';
+import { formatDistance } from '../cli/format';
 import { getPointPositions, type SourcePoint, type SourceTrail } from '../source/model';
 import type { Diagnosis } from '../source/problem';
 
@@ -7,14 +8,6 @@ import type { Diagnosis } from '../source/problem';
 const WALES_BOUNDS: Bounds = { n: 53.5, s: 51.3, e: -2.6, w: -5.5 };
 /** Positions further apart than this do not belong to one walk. */
 const MAX_WALK_SPAN_M = 50_000;
-
-export function isWithinBounds({ lat, lng }: Position, { n, s, e, w }: Bounds): boolean {
-  return lat >= s && lat <= n && lng >= w && lng <= e;
-}
-
-export function formatDistance(distanceM: number): string {
-  return distanceM < 10_000 ? `${Math.ceil(distanceM)} m` : `${Math.round(distanceM / 1000)} km`;
-}
 
 function isNearAny(position: Position, references: Position[]): boolean {
   return references.some((reference) => calculateDistanceM(position, reference) <= MAX_WALK_SPAN_M);

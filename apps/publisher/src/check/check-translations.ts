@@ -47,7 +47,7 @@ export function checkTranslations(guide: SourceGuide): void {
   for (const { key, value, location, severityIfAbsent } of listTextFields(guide)) {
     if (!hasTranslation(value)) {
       if (severityIfAbsent === undefined) continue;
-      const fix = `Add "${key}: { cy: …, en: … }".`;
+      const fix = `Write it under "${key}:", in Welsh after "cy:" and in English after "en:".`;
       location.reportProblem(severityIfAbsent, {
         code: 'missing-text',
         message: `The ${key} is missing.`,

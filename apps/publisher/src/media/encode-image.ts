@@ -1,11 +1,11 @@
 import sharp, { type JpegOptions, type Sharp } from 'sharp';
 import { decodeImage } from './decode-image';
+import { FRAME_SIZE_PX, getMapExtension } from './image-formats';
 
 const PICTURE_SIZE_PX = 1600;
 const PICTURE_QUALITY = 78;
 const MAP_SIZE_PX = 4096;
 const MAP_QUALITY = 85;
-export const FRAME_SIZE_PX = { width: 1080, height: 1350 };
 
 /** Leaves a point page, which shows a thumbnail, under 100 KB. */
 export const MAX_THUMBNAIL_BYTES = 45_000;
@@ -64,11 +64,6 @@ export async function encodePicture(
     picture: await encodeJpeg(image.clone(), format, { quality: PICTURE_QUALITY, mozjpeg: format !== 'svg' }),
     thumbnail: await encodeThumbnail(image, format),
   };
-}
-
-/** A drawn map stays lossless. A scanned or photographed one would be several times larger as PNG. */
-export function getMapExtension(format: string): 'png' | 'jpg' {
-  return format === 'jpeg' || format === 'webp' ? 'jpg' : 'png';
 }
 
 export function encodeMapImage(bytes: Buffer, format: string): Promise<Buffer> {

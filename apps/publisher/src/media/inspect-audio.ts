@@ -1,14 +1,19 @@
 import { createReadStream } from 'node:fs';
-import { open, stat } from 'node:fs/promises';
+import { open, readFile, stat } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
 import { parseStream, type IFormat } from 'music-metadata';
 import { isSystemError } from '../cli/system-error';
 import { UserError } from '../cli/user-error';
 import { MAX_AUDIO_DURATION_MINUTES } from '../source/limits';
 import { decodeWav } from './mp3';
+import { scanMp3Frames } from './mp3-frames';
 
 const EXPORT_FIX = 'Export it as MP3, AAC (.m4a) or 16-bit WAV, for example with Audacity.';
 
-const MIN_COMPLETE_FRACTION = 0.9;
+/** Encoders differ in whether the count that they declare includes the header frame and the final padding. */
+const MAX_MISSING_MP3_FRAMES = 2;
+/** A streaming recorder cannot know the final size of a WAV, and declares 0 or about 2 GB or more. */
+const MIN_PLACEHOLDER_WAV_BYTES = 2_000_000_000;
 
 export interface AudioProperties {
   /** Detected from the content, not from the file name. */
@@ -27,31 +32,34 @@ async function readFormat(filePath: string): Promise<IFormat> {
   }
 }
 
-/** At a constant bitrate, `duration` comes from the header and `numberOfSamples` from the file size. */
-function isTruncatedMp3({ duration, numberOfSamples, sampleRate }: IFormat): boolean {
-  if (!duration || !numberOfSamples || !sampleRate) return false;
-  return numberOfSamples / sampleRate < duration * MIN_COMPLETE_FRACTION;
+function assertComplete(isComplete: boolean): void {
+  if (!isComplete) throw new UserError('It is cut short.', { fix: 'Copy it again from the original.' });
 }
 
-/** Decodes the samples, because a streaming recorder leaves the header's length unset. */
-async function measureWavDurationSec(filePath: string): Promise<number> {
+async function inspectMp3(filePath: string): Promise<AudioProperties> {
+  const { durationSec, frameCount, declaredFrameCount } = scanMp3Frames(await readFile(filePath));
+  assertComplete(declaredFrameCount - frameCount <= MAX_MISSING_MP3_FRAMES);
+  return { format: 'mp3', durationSec };
+}
+
+async function inspectWav(filePath: string): Promise<AudioProperties> {
+  const riffHeader = await buffer(createReadStream(filePath, { end: 7 }));
+  const declaredBytes = riffHeader.readUInt32LE(4);
+  assertComplete(declaredBytes >= MIN_PLACEHOLDER_WAV_BYTES || declaredBytes <= (await stat(filePath)).size);
+
   let durationSec = 0;
   for await (const { samples, sampleRate } of decodeWav(createReadStream(filePath))) {
     durationSec += samples.length / sampleRate;
   }
-  return durationSec;
+  return { format: 'wav', durationSec };
 }
 
 async function readAudioProperties(filePath: string): Promise<AudioProperties> {
   const format = await readFormat(filePath);
   const { container = '', codec = '', duration: durationSec = 0, hasVideo } = format;
   if (hasVideo) throw new UserError('It is a video.', { fix: EXPORT_FIX });
-  if (container === 'WAVE') return { format: 'wav', durationSec: await measureWavDurationSec(filePath) };
-  if (container === 'MPEG' && codec.endsWith('Layer 3')) {
-    if (isTruncatedMp3(format))
-      throw new UserError('It is cut short.', { fix: 'Copy it again from the original.' });
-    return { format: 'mp3', durationSec };
-  }
+  if (container === 'WAVE') return inspectWav(filePath);
+  if (container === 'MPEG' && codec.endsWith('Layer 3')) return inspectMp3(filePath);
   if (container.startsWith('ADTS')) return { format: 'aac', durationSec };
   if (codec === 'MPEG-4/AAC') return { format: 'm4a', durationSec };
   if (codec === 'ALAC') {

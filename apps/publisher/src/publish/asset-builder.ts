@@ -3,13 +3,15 @@ import { readFile } from 'node:fs/promises';
 import type { AssetInfo } from '@trails/content';
 import { createTaskQueue, type ProgressListener, type TaskQueue } from '../cli/task-queue';
 import { UserError } from '../cli/user-error';
-import { MAP_STYLE_VERSION, renderMap, type RenderMapOptions } from '../map';
-import { encodeFrame, encodeMapImage, encodePicture } from '../media/encode-image';
+import type { RenderMapOptions } from '../map/render-map';
+import { MAP_STYLE_VERSION } from '../map/style';
+import { convertWavToMp3, encodeFrame, encodeMapImage, encodePicture, renderMap } from '../media/codecs';
 import { calculateFileSha256, calculateSha256 } from '../media/hash';
 import type { AudioProperties } from '../media/inspect-audio';
 import type { ImageProperties } from '../media/inspect-image';
+import { eraseId3Location } from '../media/location/erase-id3-location';
+import { eraseMp4Location } from '../media/location/erase-mp4-location';
 import { estimateImageMemoryMb, runWithinMemoryBudget } from '../media/memory-budget';
-import { convertWavToMp3 } from '../media/mp3';
 import { hasObject, storeObject } from '../site/object-store';
 import type { BuildCache } from '../source/build-cache';
 import type { SourceFile, SourceMapData } from '../source/model';
@@ -40,8 +42,16 @@ function convertImage<Output>(
   );
 }
 
+/** A phone can tag a recording with where it was made, which may be the narrator's home. */
+async function readWithoutLocation(file: SourceFile<AudioProperties>): Promise<Buffer> {
+  const bytes = await readSourceFile(file);
+  if (file.properties.format === 'm4a') eraseMp4Location(bytes);
+  else eraseId3Location(bytes);
+  return bytes;
+}
+
 async function encodeAudio(file: SourceFile<AudioProperties>): Promise<Buffer> {
-  if (file.properties.format !== 'wav') return readSourceFile(file);
+  if (file.properties.format !== 'wav') return readWithoutLocation(file);
   const mp3 = await convertWavToMp3(createReadStream(file.absolutePath), RECORDING_BITRATE_KBPS);
   verifyUnchanged(file, await calculateFileSha256(file.absolutePath));
   return mp3;

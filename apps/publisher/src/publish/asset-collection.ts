@@ -1,7 +1,7 @@
 import path from 'node:path';
 import type { AssetInfo, Bounds, ImageInfo, Localized, Position } from '@trails/content';
-import { calculateMapBounds } from '../map';
-import { getMapExtension } from '../media/encode-image';
+import { calculateMapBounds } from '../map/bounds';
+import { getMapExtension } from '../media/image-formats';
 import type { AudioProperties } from '../media/inspect-audio';
 import { getMappedPositions, hasTranslation } from '../source/model';
 import type {

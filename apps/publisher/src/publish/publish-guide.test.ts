@@ -103,6 +103,12 @@ describe('assets', () => {
     expect(readFileSync(filePath)).toEqual(readMediaFixture('aac.m4a'));
   });
 
+  test.each(['location.m4a', 'location.mp3'])('%s loses its location', async (name) => {
+    const recording = readMediaFixture(name);
+    expect(recording.includes('+51.6789')).toBe(true);
+    expect(readFileSync(await publishWelshRecording(recording)).includes('+51.6789')).toBe(false);
+  });
+
   test('WAV becomes MP3', async () => {
     expect(await inspectAudio(await publishWelshRecording(createWav(3)))).toEqual({
       format: 'mp3',

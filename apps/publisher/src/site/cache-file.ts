@@ -5,7 +5,7 @@ import { getStatePath } from './layout';
 import { readJsonFile } from './manifests';
 
 /** Increment when an encoder, an inspector or the route reader gives a different result for the same input. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 const cacheFileSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),

@@ -1,4 +1,5 @@
-import { inspectImage, type ImageProperties } from '../media/inspect-image';
+import { inspectImage } from '../media/codecs';
+import type { ImageProperties } from '../media/inspect-image';
 import type { FileLoader } from './file-loader';
 import type { SourceFile, SourceImage, SourceMapImage } from './model';
 import type { ImageEntry, MapImageEntry } from './schema';

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { LANGUAGES, type Language, type Localized, type Position } from '@trails/content';
 import { readRouteFile } from '../import/read-route';
-import { inspectAudio } from '../media/inspect-audio';
+import { inspectAudio } from '../media/codecs';
 import { readClipIndex, type ClipIndex } from './clip-index';
 import type { FileLoader } from './file-loader';
 import {

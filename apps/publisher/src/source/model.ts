@@ -1,5 +1,5 @@
 import type { Bounds, Localized, Position } from '@trails/content';
-import type { MapData } from '../map';
+import type { MapData } from '../map/map-data';
 import type { AudioProperties } from '../media/inspect-audio';
 import type { ImageProperties } from '../media/inspect-image';
 import type { ClipIndex } from './clip-index';
