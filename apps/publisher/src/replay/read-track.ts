@@ -11,12 +11,23 @@ export interface RecordedTrack {
   assumptions: string[];
 }
 
+const MAX_EPOCH_SEC = 10_000_000_000;
+const MIN_FIX_INTERVAL_MS = 40;
+
 const jsonFixSchema = z.object({
   lat: z.number(),
   lng: z.number(),
   t: z.number(),
   acc: z.number().nullish(),
 });
+
+/** True if, read as milliseconds, the times would give a fix rate that no receiver has. */
+function hasTimesInSeconds(fixes: Fix[]): boolean {
+  const [first, last] = [fixes[0], fixes.at(-1)];
+  if (!first || !last || last.t > MAX_EPOCH_SEC) return false;
+  const meanIntervalMs = (last.t - first.t) / (fixes.length - 1);
+  return meanIntervalMs > 0 && meanIntervalMs < MIN_FIX_INTERVAL_MS;
+}
 
 function parseJsonTrack(text: string, filePath: string): RecordedTrack {
   const fix = 'A track is GPX, or a JSON array of {lat, lng, t, acc} with t in epoch milliseconds.';
@@ -35,6 +46,7 @@ function parseJsonTrack(text: string, filePath: string): RecordedTrack {
   if (invalidIndex >= 0) {
     throw new UserError(`${filePath}: item ${invalidIndex + 1} has a lat or lng that is out of range.`);
   }
+  if (hasTimesInSeconds(fixes)) throw new UserError(`${filePath}: "t" is in seconds.`, { fix });
   return { segments: [fixes], assumptions: [] };
 }
 

@@ -6,13 +6,14 @@ import { decodeUtf8, getErrorMessage, readInputFile } from '../import/formats/in
 import { MANIFEST_FILE_NAME } from '../site/layout';
 
 async function readManifestFile(filePath: string): Promise<ParsedManifest> {
-  const text = decodeUtf8(await readInputFile(filePath), filePath);
   try {
-    return parseManifest(JSON.parse(text));
+    return parseManifest(JSON.parse(decodeUtf8(await readInputFile(filePath), filePath)));
   } catch (cause) {
-    throw new UserError(`${filePath}: not a manifest (${getErrorMessage(cause)}).`, {
+    const message =
+      cause instanceof UserError ? cause.message : `${filePath}: not a manifest (${getErrorMessage(cause)}).`;
+    throw new UserError(message, {
       cause,
-      fix: 'Give the folder that `trails publish` wrote, or its manifest.json.',
+      fix: 'Give the folder that "trails publish" wrote, or its manifest.json.',
     });
   }
 }

@@ -89,6 +89,7 @@ test.each([
 
 test.each([
   ['lat,lng', 'not a track'],
+  [fixes.map((fix) => ({ ...fix, t: fix.t / 1000 })), '"t" is in seconds'],
   [[{ lat: 51, lng: -3, t: '10:00' }], 'item 1 has no number "t"'],
   [[{ lat: 510, lng: -3, t: 0 }], 'item 1 has a lat or lng that is out of range'],
   ['<gpx><wpt lat="51" lon="-3"/></gpx>', 'no track or route'],
@@ -99,6 +100,12 @@ test.each([
     { visitedPointIds: ['p1', 'p3'] },
   ]);
   expect(process.exitCode).toBe(1);
+});
+
+test('a directory with no manifest is refused with the fix', async () => {
+  await expect(replayFiles([fixes], { source: import.meta.dirname })).rejects.toMatchObject({
+    fix: expect.stringContaining('trails publish'),
+  });
 });
 
 test('an unknown slug lists the walks', async () => {
