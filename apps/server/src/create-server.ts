@@ -5,17 +5,14 @@ import { DEFAULT_EVENTS_PER_MINUTE } from './collector/rate-limit';
 import { scheduleHashCleanup } from './collector/retention';
 import { registerCollectorRoutes } from './collector/routes';
 import { registerHealthRoutes } from './health';
+import { createHttpServer } from './http/http-server';
 import { handleError, RequestLogController, serializeRequest } from './http/logging';
 import { registerSecurityHeaders } from './http/security-headers';
 import { registerPointPageRoutes } from './pages/routes';
-import { createLiveSiteGetter } from './site/live-site';
+import { createLiveSiteGetter, type GetLiveSite } from './site/live-site';
+import { createRevalidationListener } from './site/revalidate-manifest';
 import { registerSiteRoutes } from './site/routes';
 import { registerWebAppRoutes } from './web-app/routes';
-
-/** The time allowed to receive a request. A response, such as a slow download, has no limit. */
-const REQUEST_TIMEOUT_MS = 30_000;
-/** Closes a connection that has stopped reading, which would hold its file open. */
-const SOCKET_IDLE_TIMEOUT_MS = 5 * 60_000;
 
 export interface ServerOptions {
   /** The output of `trails publish`. It need not exist yet. */
@@ -48,11 +45,14 @@ export async function createServer({
     trustProxy,
     logger: logger && { ...(logger === true ? {} : logger), serializers: { req: serializeRequest } },
     logController: new RequestLogController(),
-    requestTimeout: REQUEST_TIMEOUT_MS,
-    connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
+    serverFactory: (handleRequest) =>
+      createHttpServer(createRevalidationListener(() => getLiveSite(), handleRequest)),
+    // The schemas copy only known keys. The default would refuse a whole batch for one event's `__proto__`.
+    onProtoPoisoning: 'ignore',
+    onConstructorPoisoning: 'ignore',
     routerOptions: { ignoreTrailingSlash: true },
   });
-  const getLiveSite = createLiveSiteGetter(siteDirectory, server.log);
+  const getLiveSite: GetLiveSite = createLiveSiteGetter(siteDirectory, server.log);
 
   server.setErrorHandler(handleError);
   await registerSecurityHeaders(server);

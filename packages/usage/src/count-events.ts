@@ -1,27 +1,26 @@
 import type { UsageEvent } from '@trails/content';
-import type pg from 'pg';
+import pg from 'pg';
 import { hashUuid } from './day-secrets';
 
-// One statement, so that a hash and its increment commit together. Both inserts are sorted, so that
-// concurrent commits take row locks in the same order and cannot deadlock.
-const COUNT_EVENTS_SQL = `
-  WITH received (event_hash, counter_key) AS (
-    SELECT * FROM unnest(string_to_array($2, ',')::uuid[], string_to_array($3 COLLATE "C", ','))
-  ), inserted AS (
-    INSERT INTO counted_events (day, event_hash)
-    SELECT $1, event_hash FROM received ORDER BY event_hash
-    ON CONFLICT DO NOTHING
-    RETURNING event_hash
-  ), increments AS (
-    SELECT counter_key, string_to_array(counter_key, '/') AS parts, count(*) AS event_count
-    FROM received JOIN inserted USING (event_hash)
-    GROUP BY counter_key
-  )
-  INSERT INTO daily_events (day, event, language, trail_id, point_id, method, event_count)
-  SELECT $1, parts[1], parts[2], parts[3], parts[4], parts[5], event_count
-  FROM increments ORDER BY counter_key
-  ON CONFLICT (day, event, language, trail_id, point_id, method) DO UPDATE
-  SET event_count = daily_events.event_count + excluded.event_count`;
+// One statement, so that the hashes and their increments commit together, and a repeated hash rolls back
+// both. Both inserts are sorted, so that concurrent commits lock rows in the same order and cannot deadlock.
+const COUNT_EVENTS_QUERY = {
+  name: 'count-events',
+  text: `
+    WITH inserted AS (
+      INSERT INTO counted_events (day, event_hash)
+      SELECT $1, unnest(string_to_array($2, ',')::uuid[]) ORDER BY 2
+    )
+    INSERT INTO daily_events (day, event, language, trail_id, point_id, method, event_count)
+    SELECT $1, split_part(key, '/', 1), split_part(key, '/', 2), split_part(key, '/', 3),
+      split_part(key, '/', 4), split_part(key, '/', 5), count(*)
+    FROM unnest(string_to_array($3 COLLATE "C", ',')) AS key GROUP BY key ORDER BY key
+    ON CONFLICT (day, event, language, trail_id, point_id, method) DO UPDATE
+    SET event_count = daily_events.event_count + excluded.event_count`,
+};
+
+const FIND_COUNTED_HASHES_SQL = `
+  SELECT replace(event_hash::text, '-', '') AS hash FROM counted_events WHERE day = $1 AND event_hash = ANY ($2)`;
 
 /** Joins the key columns of an event's count. The event schema allows no `/` or `,` in any of them. */
 function getCounterKey({ event, properties }: UsageEvent): string {
@@ -30,13 +29,48 @@ function getCounterKey({ event, properties }: UsageEvent): string {
   return `${event}/${language}/${trailId}/${pointId}/${method}`;
 }
 
-/** Adds to the counts of `day` those of `events` that were not counted before. Their ids must be distinct. */
+/** Returns false, having counted nothing, if any of the hashes was counted before. */
+async function tryCountEvents(
+  client: pg.PoolClient,
+  day: string,
+  counterKeysByHash: Map<string, string>,
+): Promise<boolean> {
+  const values = [day, [...counterKeysByHash.keys()].join(), [...counterKeysByHash.values()].join()];
+  try {
+    await client.query({ ...COUNT_EVENTS_QUERY, values });
+    return true;
+  } catch (error) {
+    if (error instanceof pg.DatabaseError && error.constraint === 'counted_events_pkey') return false;
+    throw error;
+  }
+}
+
+/**
+ * Adds to the counts of `day` those of `events` that were not counted before. It looks for repeated events
+ * only after a unique violation, because they are rare and ON CONFLICT doubles the cost of every insert.
+ */
 export async function countEvents(
   pool: pg.Pool,
   day: string,
   secret: string,
   events: UsageEvent[],
 ): Promise<void> {
-  const hashes = events.map(({ id }) => hashUuid(secret, id));
-  await pool.query(COUNT_EVENTS_SQL, [day, hashes.join(), events.map(getCounterKey).join()]);
+  const counterKeysByHash = new Map<string, string>();
+  for (const event of events) counterKeysByHash.set(hashUuid(secret, event.id), getCounterKey(event));
+
+  // `pool.query` would close the connection after a unique violation.
+  const client = await pool.connect();
+  try {
+    while (counterKeysByHash.size > 0 && !(await tryCountEvents(client, day, counterKeysByHash))) {
+      const { rows } = await client.query<{ hash: string }>(FIND_COUNTED_HASHES_SQL, [
+        day,
+        [...counterKeysByHash.keys()],
+      ]);
+      for (const { hash } of rows) counterKeysByHash.delete(hash);
+    }
+    client.release();
+  } catch (error) {
+    client.release(true);
+    throw error;
+  }
 }

@@ -37,5 +37,5 @@ export async function countInstalls(
   installIds: string[],
 ): Promise<void> {
   const hashes = installIds.map((id) => Number.parseInt(hashUuid(secret, id).slice(0, HASH_HEX_DIGITS), 16));
-  await pool.query(COUNT_INSTALLS_SQL, [day, hashes]);
+  await pool.query({ name: 'count-installs', text: COUNT_INSTALLS_SQL, values: [day, hashes] });
 }

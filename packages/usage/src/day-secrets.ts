@@ -1,8 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
 import type pg from 'pg';
 
+/** Short, so that a secret does not stay in memory after its row is deleted. */
+const SECRET_TTL_MS = 1000;
+
 /** Returns the secret of `day`, which the first server to ask creates and every server shares. */
-export async function getDaySecret(pool: pg.Pool, day: string): Promise<string> {
+async function fetchDaySecret(pool: pg.Pool, day: string): Promise<string> {
   const { rows } = await pool.query<{ secret: string }>('SELECT secret FROM open_days WHERE day = $1', [day]);
   if (rows[0]) return rows[0].secret;
 
@@ -11,7 +14,22 @@ export async function getDaySecret(pool: pg.Pool, day: string): Promise<string> 
     day,
     secret,
   ]);
-  return getDaySecret(pool, day);
+  return fetchDaySecret(pool, day);
+}
+
+export function createDaySecretCache(pool: pg.Pool) {
+  const secretsByDay = new Map<string, string>();
+  return {
+    async getSecret(day: string): Promise<string> {
+      const cachedSecret = secretsByDay.get(day);
+      if (cachedSecret !== undefined) return cachedSecret;
+      const secret = await fetchDaySecret(pool, day);
+      secretsByDay.set(day, secret);
+      setTimeout(() => secretsByDay.delete(day), SECRET_TTL_MS).unref();
+      return secret;
+    },
+    clear: () => secretsByDay.clear(),
+  };
 }
 
 /**

@@ -1,3 +1,5 @@
+import { setImmediate as waitForNextIteration } from 'node:timers/promises';
+
 interface QueuedItem<Item> {
   item: Item;
   resolve(): void;
@@ -6,8 +8,8 @@ interface QueuedItem<Item> {
 
 /**
  * Returns a function that queues one item and resolves when `commitGroup` has committed it. Items that
- * arrive while `maxConcurrency` commits are running share the next one. A failure also rejects the queued
- * items, so that an outage costs each caller one timeout at most.
+ * arrive in one event loop iteration, or while `maxConcurrency` commits are running, share a commit. A failure
+ * also rejects the queued items, so that an outage costs each caller one timeout at most.
  */
 export function createGroupCommit<Item>(
   commitGroup: (items: Item[]) => Promise<void>,
@@ -18,6 +20,7 @@ export function createGroupCommit<Item>(
 
   async function drainQueue(): Promise<void> {
     workerCount++;
+    await waitForNextIteration();
     while (queue.length > 0) {
       const group = queue.splice(0, maxGroupSize);
       try {

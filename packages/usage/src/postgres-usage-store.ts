@@ -2,12 +2,15 @@ import type { UsageBatch, UsageEvent } from '@trails/content';
 import { countEvents } from './count-events';
 import { countInstalls } from './count-installs';
 import { createPool, migrateDatabase } from './database';
-import { getDaySecret } from './day-secrets';
+import { createDaySecretCache } from './day-secrets';
 import { getTimestampDay } from './days';
 import { createGroupCommit } from './group-commit';
 import type { UsageStore } from './usage-store';
 
-const COMMIT_LIMITS = { maxGroupSize: 32, maxConcurrency: 3 };
+const MAX_BATCHES_PER_COMMIT = 32;
+const EVENT_COMMIT_CONCURRENCY = 2;
+/** A day's installs are one row, so a concurrent update would wait for its lock and then be evaluated again. */
+const INSTALL_COMMIT_CONCURRENCY = 1;
 /** Keeps each DELETE well inside the query timeout. */
 const MAX_ROWS_PER_DELETE = 50_000;
 
@@ -17,7 +20,7 @@ const DELETE_EVENT_HASHES_SQL = `
 
 interface DayUsage {
   installIds: Set<string>;
-  eventsById: Map<string, UsageEvent>;
+  events: UsageEvent[];
 }
 
 function groupByDay(batches: UsageBatch[]): Map<string, DayUsage> {
@@ -25,9 +28,9 @@ function groupByDay(batches: UsageBatch[]): Map<string, DayUsage> {
   for (const batch of batches) {
     for (const event of batch.events) {
       const day = getTimestampDay(event.timestamp);
-      const usage = usageByDay.get(day) ?? { installIds: new Set(), eventsById: new Map() };
+      const usage = usageByDay.get(day) ?? { installIds: new Set(), events: [] };
       usage.installIds.add(batch.distinct_id);
-      usage.eventsById.set(event.id.toLowerCase(), event);
+      usage.events.push(event);
       usageByDay.set(day, usage);
     }
   }
@@ -37,6 +40,7 @@ function groupByDay(batches: UsageBatch[]): Map<string, DayUsage> {
 /** Connects and migrates on first use, and again after any failure, so the database can start later. */
 export function createPostgresUsageStore(databaseUrl: string): UsageStore {
   const pool = createPool(databaseUrl);
+  const secretCache = createDaySecretCache(pool);
   let migration: Promise<void> | undefined;
 
   async function runAfterMigration(operation: () => Promise<unknown>): Promise<void> {
@@ -46,20 +50,33 @@ export function createPostgresUsageStore(databaseUrl: string): UsageStore {
       await operation();
     } catch (error) {
       migration = undefined;
+      secretCache.clear();
       throw error;
     }
   }
 
-  async function recordBatches(batches: UsageBatch[]): Promise<void> {
-    for (const [day, { installIds, eventsById }] of groupByDay(batches)) {
-      const secret = await getDaySecret(pool, day);
-      // Both are idempotent, so the client's retry completes a partial failure.
-      await Promise.all([
-        countInstalls(pool, day, secret, [...installIds]),
-        countEvents(pool, day, secret, [...eventsById.values()]),
-      ]);
+  function createBatchCommit(
+    countDay: (day: string, secret: string, usage: DayUsage) => Promise<void>,
+    maxConcurrency: number,
+  ): (batch: UsageBatch) => Promise<void> {
+    async function countBatches(batches: UsageBatch[]): Promise<void> {
+      for (const [day, usage] of groupByDay(batches))
+        await countDay(day, await secretCache.getSecret(day), usage);
     }
+    return createGroupCommit((batches) => runAfterMigration(() => countBatches(batches)), {
+      maxGroupSize: MAX_BATCHES_PER_COMMIT,
+      maxConcurrency,
+    });
   }
+
+  const commitEvents = createBatchCommit(
+    (day, secret, { events }) => countEvents(pool, day, secret, events),
+    EVENT_COMMIT_CONCURRENCY,
+  );
+  const commitInstall = createBatchCommit(
+    (day, secret, { installIds }) => countInstalls(pool, day, secret, [...installIds]),
+    INSTALL_COMMIT_CONCURRENCY,
+  );
 
   async function deleteHashes(day: string): Promise<void> {
     await pool.query('DELETE FROM open_days WHERE day < $1', [day]);
@@ -70,10 +87,11 @@ export function createPostgresUsageStore(databaseUrl: string): UsageStore {
   }
 
   return {
-    recordBatch: createGroupCommit<UsageBatch>(
-      (batches) => runAfterMigration(() => recordBatches(batches)),
-      COMMIT_LIMITS,
-    ),
+    async recordBatch(batch) {
+      // Both are idempotent, so the client's retry completes a partial failure.
+      const results = await Promise.allSettled([commitEvents(batch), commitInstall(batch)]);
+      for (const result of results) if (result.status === 'rejected') throw result.reason;
+    },
     deleteHashesBefore: (day) => runAfterMigration(() => deleteHashes(day)),
     checkAvailability: () => runAfterMigration(() => pool.query('SELECT FROM open_days LIMIT 1')),
     close: () => pool.end(),

@@ -34,6 +34,11 @@ describe('validation', () => {
     ['a missing property', { event: 'trail_opened' }, /^properties.trailId: /],
     ['a coordinate', { properties: { lat: 51.6 } }, /^properties: .*lat/],
     ['an oversized property', { properties: { trailId: 'x'.repeat(200_000) } }, /^properties.trailId: .*100/],
+    [
+      'a __proto__ property',
+      { properties: JSON.parse('{"__proto__": {"lat": 1}}') },
+      /^properties: .*__proto__/,
+    ],
     ['a NUL character', { properties: { trailId: 'a\0' } }, /^properties.trailId: /],
   ])('rejects an event with %s and records the rest', async (_name, overrides, reasonPattern) => {
     const { server, usageStore } = await createServerFixture();

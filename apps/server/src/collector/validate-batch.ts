@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { HttpError } from '../http/http-error';
 import type { DayRange } from './retention';
 
-export const MAX_EVENTS_PER_REQUEST = 1000;
+const MAX_EVENTS_PER_REQUEST = 1000;
 /** A rejection quotes the client's ids and keys, whose length is otherwise limited only by the body's. */
 const MAX_QUOTED_LENGTH = 300;
 

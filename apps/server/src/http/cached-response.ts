@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import type { IncomingHttpHeaders } from 'node:http';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
@@ -12,15 +13,27 @@ const BROTLI_QUALITY = 5;
 const compressWithBrotli = promisify(zlib.brotliCompress);
 const compressWithGzip = promisify(zlib.gzip);
 
+type ContentEncoding = 'br' | 'gzip' | 'identity';
+
 interface Representation {
+  encoding: ContentEncoding;
   body: Buffer;
-  etag: string;
+  cacheHeaders: Record<'etag' | 'cache-control' | 'vary', string>;
 }
 
 /** A text response that is held in memory in each content encoding. */
 export interface CachedResponse {
   contentType: string;
-  representations: Record<'br' | 'gzip' | 'identity', Representation>;
+  representations: Record<ContentEncoding, Representation>;
+}
+
+function createRepresentation(encoding: ContentEncoding, body: Buffer): Representation {
+  const etag = formatEtag(createHash('sha256').update(body));
+  return {
+    encoding,
+    body,
+    cacheHeaders: { etag, 'cache-control': CACHE_REVALIDATE, vary: 'Accept-Encoding' },
+  };
 }
 
 export async function createCachedResponse(
@@ -32,22 +45,33 @@ export async function createCachedResponse(
     compressWithBrotli(identity, { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY } }),
     compressWithGzip(identity),
   ]);
-  const addEtag = (body: Buffer) => ({ body, etag: formatEtag(createHash('sha256').update(body)) });
   return {
     contentType,
-    representations: { br: addEtag(br), gzip: addEtag(gzip), identity: addEtag(identity) },
+    representations: {
+      br: createRepresentation('br', br),
+      gzip: createRepresentation('gzip', gzip),
+      identity: createRepresentation('identity', identity),
+    },
   };
 }
 
-/** Sends the best encoding that the client accepts, or 304 if the client has it. */
+/** Returns the representation in the best encoding that the client accepts. */
+export function selectRepresentation(
+  { representations }: CachedResponse,
+  headers: IncomingHttpHeaders,
+): Representation {
+  return representations[negotiate(headers['accept-encoding'] ?? '', ['br', 'gzip']) ?? 'identity'];
+}
+
+/** Sends `response`, or 304 if the client has it. */
 export function sendCachedResponse(reply: FastifyReply, response: CachedResponse): FastifyReply {
   const { headers } = reply.request;
-  const encoding = negotiate(headers['accept-encoding'] ?? '', ['br', 'gzip']);
-  const { body, etag } = response.representations[encoding ?? 'identity'];
+  const { encoding, body, cacheHeaders } = selectRepresentation(response, headers);
 
-  reply.headers({ etag, 'cache-control': CACHE_REVALIDATE, vary: 'Accept-Encoding' });
-  if (reply.statusCode === 200 && matchesEtag(headers['if-none-match'], etag)) return reply.code(304).send();
-
-  if (encoding) reply.header('content-encoding', encoding);
+  reply.headers(cacheHeaders);
+  if (reply.statusCode === 200 && matchesEtag(headers['if-none-match'], cacheHeaders.etag)) {
+    return reply.code(304).send();
+  }
+  if (encoding !== 'identity') reply.header('content-encoding', encoding);
   return reply.type(response.contentType).send(body);
 }

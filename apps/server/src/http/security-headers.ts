@@ -4,6 +4,11 @@ import helmet from 'helmet';
 
 const PREFLIGHT_MAX_AGE_SEC = 86_400;
 
+export const CORS_HEADERS = {
+  'access-control-allow-origin': '*',
+  'access-control-expose-headers': 'Accept-Ranges, Content-Length, Content-Range, ETag, Retry-After',
+};
+
 /** Allows no script. The web app sets its own policy. */
 const CONTENT_POLICY =
   "default-src 'self' data:; script-src 'none'; style-src 'unsafe-inline'; object-src 'none'; frame-ancestors 'self'";
@@ -33,10 +38,10 @@ export async function registerSecurityHeaders(server: FastifyInstance): Promise<
   });
 
   await server.register(cors, {
-    origin: '*',
+    origin: CORS_HEADERS['access-control-allow-origin'],
     methods: 'GET, HEAD, POST',
     allowedHeaders: 'Cache-Control, Content-Type, If-None-Match, If-Range, Range',
-    exposedHeaders: 'Accept-Ranges, Content-Length, Content-Range, ETag, Retry-After',
+    exposedHeaders: CORS_HEADERS['access-control-expose-headers'],
     maxAge: PREFLIGHT_MAX_AGE_SEC,
   });
 }

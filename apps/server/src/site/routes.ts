@@ -6,6 +6,8 @@ import { findPublicFile } from '../http/public-file';
 import { sendFile } from '../http/send-file';
 import type { GetLiveSite } from './live-site';
 
+export const MANIFEST_URL = '/manifest.json';
+
 /** `no-transform` stops a proxy from recompressing an asset, which would fail the app's hash check. */
 const ASSET_HEADERS = { 'cache-control': `${CACHE_IMMUTABLE}, no-transform` };
 
@@ -19,7 +21,7 @@ export function registerSiteRoutes(
   server: FastifyInstance,
   { siteDirectory, getLiveSite }: SiteRoutesOptions,
 ): void {
-  server.get('/manifest.json', async (_request, reply) => {
+  server.get(MANIFEST_URL, async (_request, reply) => {
     const site = await getLiveSite();
     if (!site) throw new HttpError(404, 'The site directory has no valid manifest.json');
     return sendCachedResponse(reply, site.manifestResponse);
