@@ -4,6 +4,7 @@ export function createSimulatedAudio() {
 
   const audio = {
     tracks: [],
+    preloadedUris: [],
     trackIndex: 0,
     positionSec: 0,
     durationSec: 40,
@@ -16,6 +17,7 @@ export function createSimulatedAudio() {
       Object.assign(audio, { tracks, trackIndex: startIndex, positionSec: 0, isPlaying: false });
       listener = newListener;
     },
+    preload: (uri) => void audio.preloadedUris.push(uri),
     unload: () => audio.load([], 0, null),
     play: () => void (audio.isPlaying = !audio.isPlayRefused),
     pause: () => void (audio.isPlaying = false),

@@ -32,6 +32,8 @@ export interface AudioListener {
 export interface AudioOutput {
   /** Replaces the loaded tracks and their listener, without playing. */
   load(tracks: AudioTrack[], startIndex: number, listener: AudioListener): void;
+  /** Hints that `uri` is loaded next. It has no effect while tracks are loaded. */
+  preload(uri: string): void;
   /** Stops, and returns the audio focus to other apps unless the session is held. */
   unload(): void;
   /** Asks to play. The system can refuse without an error, so only a status proves that playback started. */

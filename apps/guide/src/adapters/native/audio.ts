@@ -88,6 +88,8 @@ export function createNativeAudio(): AudioOutput {
       }
       showOnLockScreen(startTrack);
     },
+    // The lock screen's play button would start a clip that was put in the player early.
+    preload() {},
     unload() {
       stopTracks();
       // Without a source, the lock screen's play button cannot restart a clip that nothing observes.

@@ -8,6 +8,7 @@ export function createWebAudio(): AudioOutput {
   const mediaSession = 'mediaSession' in navigator ? navigator.mediaSession : null;
   let tracks: AudioTrack[] = [];
   let trackIndex = 0;
+  let preloadedUri: string | null = null;
   let listener: AudioListener | null = null;
 
   function emitStatus(): void {
@@ -40,7 +41,8 @@ export function createWebAudio(): AudioOutput {
     const track = tracks[index];
     if (!track) return;
     trackIndex = index;
-    element.src = track.uri;
+    if (track.uri !== preloadedUri || element.error) element.src = track.uri;
+    preloadedUri = null;
     if (!mediaSession) return;
     const artwork = track.artworkUri === undefined ? [] : [{ src: track.artworkUri }];
     mediaSession.metadata = new MediaMetadata({ title: track.title, artist: track.albumTitle, artwork });
@@ -64,7 +66,13 @@ export function createWebAudio(): AudioOutput {
       listener = newListener;
       selectTrack(startIndex);
     },
+    preload(uri) {
+      if (tracks.length > 0) return;
+      preloadedUri = uri;
+      element.src = uri;
+    },
     unload() {
+      preloadedUri = null;
       tracks = [];
       listener = null;
       element.removeAttribute('src');
@@ -79,7 +87,7 @@ export function createWebAudio(): AudioOutput {
       element.playbackRate = rate;
     },
     unlock() {
-      if (tracks.length === 0) element.load();
+      if (element.src === '') element.load();
     },
     // A browser has no audio session to hold.
     holdSession() {},

@@ -151,3 +151,10 @@ test('turning auto-play off during a walk releases the audio session', async () 
   await settings.updateSettings({ autoPlay: false });
   expect(audio.heldMetadata).toBeNull();
 });
+
+test('approaching a point preloads its clip once', async () => {
+  narration.beginWalk(trail, { isBackgroundTracking: false });
+  for (const eastM of [100, 150, 160]) narration.handleWalkerMoved(getTestPosition(eastM));
+  await playFor(0);
+  expect(audio.preloadedUris).toEqual(['2.en.mp3']);
+});

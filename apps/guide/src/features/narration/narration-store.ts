@@ -7,6 +7,7 @@ import type { Documents } from '../storage/documents';
 import type { ToastStore } from '../toasts/toast-store';
 import { getPointTitle } from '../trails/point-title';
 import type { VisitStore } from '../visits/visit-store';
+import { createClipPreloader } from './clip-preloader';
 import {
   createListeningHistory,
   getBookmarkedSec,
@@ -50,6 +51,7 @@ export function createNarrationStore({
   const state = createStore<NarrationState>(() => ({ sheetItem: null, queue: [] }));
   const history = createListeningHistory(documents);
   const walkSession = createWalkAudioSession(audio, settings);
+  let preloadNearbyClip: ReturnType<typeof createClipPreloader> | undefined;
   const player = createPlayer({
     audio,
     network,
@@ -148,6 +150,8 @@ export function createNarrationStore({
     player.checkForStall();
     const { item, status } = player.state.getState();
     if (item && status === 'blocked' && isLeftBehind(item)) player.stopPlayback();
+    const { autoPlay, language } = settings.state.getState();
+    if (autoPlay) void preloadNearbyClip?.(position, language);
   }
 
   /** Restarts the loaded clip from 0 in the app's new language, paused if it was paused. */
@@ -220,6 +224,7 @@ export function createNarrationStore({
         player.stopPlayback();
       }
       audio.unlock();
+      preloadNearbyClip = createClipPreloader(trail, audio, downloads);
       walkSession.setBackgroundTrail(isBackgroundTracking ? trail : null);
     },
 
