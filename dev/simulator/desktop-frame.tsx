@@ -15,7 +15,7 @@ export function DesktopFrame() {
       <iframe
         title="The app"
         src={window.location.href}
-        allow="autoplay; camera; screen-wake-lock; web-share"
+        allow="autoplay; camera; screen-wake-lock"
         onLoad={({ currentTarget }) => setSimulator(currentTarget.contentWindow?.simulator)}
         style={{ width: 390, height: '100%', maxHeight: 844, border: 0, borderRadius: RADIUS.sheet }}
       />

@@ -7,7 +7,6 @@ import { TranscriptScreen } from '../features/trails/transcript-screen';
 // two chunks share into the first download.
 
 export { ExploreScreen } from '../features/explore/explore-screen';
-export { WaypointSheetHost } from '../features/narration/waypoint-sheet';
 export { PostcardEditorScreen } from '../features/postcards/postcard-editor-screen';
 export { PostcardScreen } from '../features/postcards/postcard-screen';
 export { PostcardsScreen } from '../features/postcards/postcards-screen';
@@ -16,6 +15,7 @@ export { SettingsScreen } from '../features/settings/settings-screen';
 export { PointLinkScreen } from '../features/trails/point-link-screen';
 export { WalkScreen } from '../features/walk/walk-screen';
 export { WalkSummaryScreen } from '../features/walk/walk-summary-screen';
+export { AppOverlays } from './app-overlays';
 export { NarrationBar } from './narration-bar';
 
 export const ListenRoute = createTrailRoute(ListenScreen);

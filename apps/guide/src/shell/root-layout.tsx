@@ -26,7 +26,7 @@ function MainNavigator() {
         }}
       />
       {!hasTabBar && <Deferred name="NarrationBar" />}
-      <Deferred name="WaypointSheetHost" />
+      <Deferred name="AppOverlays" />
     </>
   );
 }

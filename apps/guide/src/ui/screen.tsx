@@ -7,7 +7,7 @@ import { IconButton } from './button';
 import { LanguageSwitch } from './language-switch';
 import { focusScreen, setPageMetadata } from './page-metadata';
 import { Text } from './text';
-import { READABLE_COLUMN, SPACING, useTheme } from './theme';
+import { HEADER_HEIGHT, READABLE_COLUMN, SPACING, useTheme } from './theme';
 
 interface ScreenProps {
   /** Names the screen, and is its level 1 heading unless `titlePosition` is `none`. */
@@ -109,7 +109,12 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.sm },
+  header: {
+    minHeight: HEADER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.sm,
+  },
   leadingTitle: { paddingLeft: SPACING.md },
   content: {
     ...READABLE_COLUMN,

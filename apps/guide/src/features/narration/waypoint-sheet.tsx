@@ -70,7 +70,7 @@ function Transcript({ item }: { item: NarrationItem }) {
   );
 }
 
-function WaypointSheet({ item }: { item: NarrationItem }) {
+export function WaypointSheet({ item }: { item: NarrationItem }) {
   const { narration } = useServices();
   const { colors } = useTheme();
   const { formatMessage, language } = useTranslator();
@@ -121,12 +121,6 @@ function WaypointSheet({ item }: { item: NarrationItem }) {
       )}
     </Sheet>
   );
-}
-
-/** Shows the sheet of whichever point narration has opened. */
-export function WaypointSheetHost() {
-  const item = useStore(useServices().narration.state, (state) => state.sheetItem);
-  return item && <WaypointSheet item={item} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING, useTheme } from '../../ui/theme';
@@ -7,8 +7,8 @@ import { useServices } from '../services';
 
 const TOAST_DURATION_MS = 6000;
 
-/** Shows and announces the current toast. It takes its own space, so that it covers no control. */
-export function ToastView({ style }: { style?: StyleProp<ViewStyle> }) {
+/** Shows and announces the current toast. */
+export function ToastView() {
   const { toasts } = useServices();
   const { colors } = useTheme();
   const toast = useStore(toasts.state, (state) => state.toast);
@@ -24,7 +24,7 @@ export function ToastView({ style }: { style?: StyleProp<ViewStyle> }) {
   return (
     <View role="status" aria-live="polite">
       {toast && (
-        <View style={[styles.toast, { backgroundColor: colors.text }, style]}>
+        <View style={[styles.toast, { backgroundColor: colors.text }]}>
           <Text variant="captionBold" color="background" style={styles.message}>
             {toast.message}
           </Text>
