@@ -2,14 +2,7 @@ import { createRequire } from 'node:module';
 
 const require = createRequire(import.meta.url);
 
-const ESM_ONLY_PACKAGES = [
-  '@kesha-antonov',
-  '@noble',
-  'lucide-react-native',
-  'make-plural',
-  'marked',
-  'uuid',
-];
+const ESM_ONLY_PACKAGES = ['@kesha-antonov', '@noble', '@lucide', 'make-plural', 'marked'];
 
 /** Extends jest-expo's preset to compile ESM-only packages, `.mjs` files and `import()` to CommonJS. */
 function createProject(platform) {

@@ -2,7 +2,7 @@
 export interface Palette {
   background: string;
   surface: string;
-  /** A recessed area: an empty progress track, or a picture that has not loaded. */
+  /** A recessed area: a notice, or a picture that has not loaded. */
   surfaceSunken: string;
   text: string;
   textMuted: string;

@@ -19,7 +19,7 @@ export function ProgressBar({ label, fraction, color = 'action' }: ProgressBarPr
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.floor(percent)}
-      style={[styles.track, { backgroundColor: colors.surfaceSunken }]}
+      style={[styles.track, { backgroundColor: colors.divider }]}
     >
       <View style={{ flex: 1, width: `${percent}%`, backgroundColor: colors[color] }} />
     </View>
