@@ -1,10 +1,12 @@
 import { execFileSync } from 'node:child_process';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { compressFiles } from './compress-files';
 import { writeServiceWorker } from './write-service-worker';
 
 const PROJECT_DIRECTORY = path.dirname(__dirname);
+const STYLESHEET_LINK_PATTERN = /<link rel="stylesheet"[^>]*>/g;
 
 function exportWebApp(outputDirectory: string, hasSourceMaps: boolean): void {
   const exportArguments = ['export', '--platform', 'web', '--output-dir', outputDirectory];
@@ -23,6 +25,14 @@ function exportWebApp(outputDirectory: string, hasSourceMaps: boolean): void {
   });
 }
 
+/** Expo links Leaflet's stylesheet in the head, where it would delay the first paint by a round trip. */
+async function moveStylesheetsToBody(outputDirectory: string): Promise<void> {
+  const filePath = path.join(outputDirectory, 'index.html');
+  const html = await readFile(filePath, 'utf8');
+  const links = html.match(STYLESHEET_LINK_PATTERN)?.join('') ?? '';
+  await writeFile(filePath, html.replace(STYLESHEET_LINK_PATTERN, '').replace('</body>', `${links}</body>`));
+}
+
 async function buildWebApp(): Promise<void> {
   const { values } = parseArgs({
     options: {
@@ -34,6 +44,7 @@ async function buildWebApp(): Promise<void> {
   const outputDirectory = path.resolve(process.env.INIT_CWD ?? '', values['output-dir']);
 
   exportWebApp(outputDirectory, values['source-maps']);
+  await moveStylesheetsToBody(outputDirectory);
   await writeServiceWorker(outputDirectory);
   await compressFiles(outputDirectory);
   console.log(`Built the web app in ${outputDirectory}`);
