@@ -42,6 +42,15 @@ for (const language of LANGUAGES) {
     await openReport(language);
     await expectAccessiblePage(page);
   });
+
+  test(`the report's tables in ${language} fit a phone`, async ({ page, openReport }) => {
+    await page.setViewportSize({ width: 390, height: 844 });
+    await openReport(language);
+    const overflowsPx = await page
+      .locator('.table')
+      .evaluateAll((tables) => tables.map((table) => table.scrollWidth - table.clientWidth));
+    expect(Math.max(...overflowsPx)).toBe(0);
+  });
 }
 
 test('the report requests no other resource', async ({ page, openReport }) => {

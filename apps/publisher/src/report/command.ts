@@ -4,7 +4,7 @@ import type { ReportOptions } from './run-report';
 export function registerReportCommand(program: Command): void {
   program
     .command('report')
-    .description('Report how the trails are used, from the database at DATABASE_URL')
+    .description('report how the trails are used, from the database at DATABASE_URL')
     .option('--from <date>', 'the first day, as YYYY-MM-DD (default: the first recorded day)')
     .option('--to <date>', 'the last day, as YYYY-MM-DD (default: today)')
     .addOption(

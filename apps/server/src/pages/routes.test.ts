@@ -21,6 +21,10 @@ test('the bilingual page has the audio of both languages', async () => {
   ]);
 });
 
+test('finds a point whose id is typed with capitals', async () => {
+  expect(await getPage('/p/Weir')).toBe(await getPage('/p/weir'));
+});
+
 test.each([
   '<html lang="cy">',
   'src="/v3/trails/riverside/plate-small.jpg"',

@@ -34,12 +34,13 @@ export function registerPointPageRoutes(
       const site = await getLiveSite();
       if (!site) return reply.code(503).type(HTML_CONTENT_TYPE).send(renderUnpublishedPage());
 
-      const trailPoint = site.pointsById.get(pointId);
+      // A sign prints its address too, and a phone's keyboard can add capitals to it.
+      const trailPoint = site.pointsById.get(pointId) ?? site.pointsById.get(pointId.toLowerCase());
       if (!trailPoint) {
         const notice = await getCachedPage(site, 'removed', () => renderRemovedPointPage(site.manifest));
         return sendCachedResponse(reply.code(404), notice);
       }
-      const page = await getCachedPage(site, `${pointId}/${languages.join()}`, () =>
+      const page = await getCachedPage(site, `${trailPoint.point.id}/${languages.join()}`, () =>
         renderPointPage(site.manifest.guide, trailPoint, languages),
       );
       return sendCachedResponse(reply, page);

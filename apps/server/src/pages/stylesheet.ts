@@ -31,6 +31,7 @@ audio::-webkit-media-controls-enclosure { max-height: none; border: 1px solid va
   background: var(--surface); }
 audio::-webkit-media-controls-play-button { margin: 0 8px 0 2px; border-radius: 50%; transform: scale(1.375);
   background-color: light-dark(#f0a071, #a2471c); }
+.transcript ol { padding-left: 0; list-style-position: inside; }
 .transcript h2 { font-size: 1.0625rem; }
 .actions { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(8rem, 100%), 1fr)); gap: 12px; margin-top: 24px; }
 .button { display: flex; align-items: center; justify-content: center; min-height: 48px; padding: 8px 12px;

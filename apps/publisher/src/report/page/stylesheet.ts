@@ -54,6 +54,10 @@ section > .bar { height: 40px; margin-top: 16px; }
 .day-axis { display: flex; justify-content: space-between; gap: 12px; margin-top: 4px; }
 
 @page { margin: 16mm; }
+@media (max-width: 30rem) {
+  thead:has(th:nth-child(5)) th + th { writing-mode: vertical-rl; text-orientation: sideways;
+    white-space: nowrap; vertical-align: top; }
+}
 @media print {
   :root { --background: #fff; font-size: 13px; }
   body { padding: 0; }
