@@ -4,17 +4,21 @@ import { hashUuid } from './day-secrets';
 
 // One statement, so that the hashes and their increments commit together, and a repeated hash rolls back
 // both. Both inserts are sorted, so that concurrent commits lock rows in the same order and cannot deadlock.
+// The WHERE clause makes the hashes go first, which halves the time for which the counts are locked.
 const COUNT_EVENTS_QUERY = {
   name: 'count-events',
   text: `
     WITH inserted AS (
       INSERT INTO counted_events (day, event_hash)
       SELECT $1, unnest(string_to_array($2, ',')::uuid[]) ORDER BY 2
+      RETURNING 1
     )
     INSERT INTO daily_events (day, event, language, trail_id, point_id, method, event_count)
     SELECT $1, split_part(key, '/', 1), split_part(key, '/', 2), split_part(key, '/', 3),
       split_part(key, '/', 4), split_part(key, '/', 5), count(*)
-    FROM unnest(string_to_array($3 COLLATE "C", ',')) AS key GROUP BY key ORDER BY key
+    FROM unnest(string_to_array($3 COLLATE "C", ',')) AS key
+    WHERE (SELECT count(*) FROM inserted) > 0
+    GROUP BY key ORDER BY key
     ON CONFLICT (day, event, language, trail_id, point_id, method) DO UPDATE
     SET event_count = daily_events.event_count + excluded.event_count`,
 };
