@@ -2,7 +2,7 @@ import { projectPosition } from '@trails/content';
 import { calculateDistanceM } from '@trails/walk';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { renderMap } from './index';
+import { renderMap } from './render-map';
 
 const bounds = { n: 51.63, s: 51.61, e: -3.93, w: -3.955 };
 

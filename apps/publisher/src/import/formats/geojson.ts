@@ -1,29 +1,15 @@
 import type { Feature, Geometry } from 'geojson';
-import * as z from 'zod/mini';
+import * as z from 'zod';
 import { UserError } from '../../cli/user-error';
+import { createGeometrySchema } from '../../source/geojson-geometry';
 import { decodeUtf8, getErrorMessage, readInputFile } from './input-file';
 
-const coordinatesSchema = z.array(z.number()).check(z.minLength(2));
-const pathSchema = z.array(coordinatesSchema);
-
-const simpleGeometrySchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('Point'), coordinates: coordinatesSchema }),
-  z.object({ type: z.literal('MultiPoint'), coordinates: pathSchema }),
-  z.object({ type: z.literal('LineString'), coordinates: pathSchema }),
-  z.object({ type: z.literal('MultiLineString'), coordinates: z.array(pathSchema) }),
-  z.object({ type: z.literal('Polygon'), coordinates: z.array(pathSchema) }),
-  z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(z.array(pathSchema)) }),
-]);
-
-const geometrySchema = z.discriminatedUnion('type', [
-  simpleGeometrySchema,
-  z.object({ type: z.literal('GeometryCollection'), geometries: z.array(simpleGeometrySchema) }),
-]);
+const geometrySchema = createGeometrySchema(z.array(z.number()).min(2));
 
 const featureSchema = z.object({
   type: z.literal('Feature'),
-  geometry: z._default(z.nullable(geometrySchema), null),
-  properties: z._default(z.nullable(z.record(z.string(), z.unknown())), null),
+  geometry: geometrySchema.nullable().default(null),
+  properties: z.record(z.string(), z.unknown()).nullable().default(null),
 });
 
 const documentSchema = z.discriminatedUnion('type', [

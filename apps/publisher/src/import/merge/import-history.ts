@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from 'zod';
 
 const sourceHistorySchema = z.object({
   /** The point's index in the source. */
@@ -19,7 +19,7 @@ const pointHistorySchema = z.object({
 export const importHistorySchema = z.object({
   formatVersion: z.literal(1),
   routeHash: z.optional(z.string()),
-  points: z.array(z.extend(pointHistorySchema, { id: z.string() })),
+  points: z.array(pointHistorySchema.extend({ id: z.string() })),
 });
 
 export type ImportHistory = z.output<typeof importHistorySchema>;

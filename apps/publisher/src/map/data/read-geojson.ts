@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Position } from '@trails/content';
 import * as z from 'zod';
 import { UserError } from '../../cli/user-error';
+import { createGeometrySchema } from '../../source/geojson-geometry';
 import { OPENSTREETMAP_CREDIT, type MapFeatures, type ParsedMapData } from '../map-data';
 import { classifyArea, classifyLine, classifyPoint, type Tags } from './classify-tags';
 
@@ -32,21 +33,7 @@ const positionSchema = z
     error: 'not a longitude and latitude. Export the data in WGS 84 (EPSG:4326)',
   })
   .transform(([lng, lat]): Position => ({ lat, lng }));
-const lineSchema = z.array(positionSchema);
-const polygonSchema = z.array(lineSchema);
-
-const simpleGeometrySchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('Point'), coordinates: positionSchema }),
-  z.object({ type: z.literal('MultiPoint'), coordinates: lineSchema }),
-  z.object({ type: z.literal('LineString'), coordinates: lineSchema }),
-  z.object({ type: z.literal('MultiLineString'), coordinates: z.array(lineSchema) }),
-  z.object({ type: z.literal('Polygon'), coordinates: polygonSchema }),
-  z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(polygonSchema) }),
-]);
-const geometrySchema = z.discriminatedUnion('type', [
-  simpleGeometrySchema,
-  z.object({ type: z.literal('GeometryCollection'), geometries: z.array(simpleGeometrySchema) }),
-]);
+const geometrySchema = createGeometrySchema(positionSchema);
 const featureSchema = z.object({
   properties: z.record(z.string(), z.unknown()).nullish(),
   geometry: geometrySchema.nullable(),

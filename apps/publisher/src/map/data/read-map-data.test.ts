@@ -2,7 +2,8 @@ import { mkdtempSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, describe, expect, test } from 'vitest';
-import { findUncoveredPositions, readMapData } from '../index';
+import { findUncoveredPositions } from '../map-data';
+import { readMapData } from './read-map-data';
 
 const directory = mkdtempSync(join(tmpdir(), 'map-data-'));
 afterAll(() => rmSync(directory, { recursive: true }));

@@ -2,11 +2,10 @@ import { statSync } from 'node:fs';
 import { extname } from 'node:path';
 import { calculateExtent, type Position } from '@trails/content';
 import { UserError } from '../../cli/user-error';
+import { BYTES_PER_MB } from '../../source/limits';
 import type { MapData, MapFeatures } from '../map-data';
 import { readGeoJson } from './read-geojson';
 import { readOsm } from './read-osm';
-
-const BYTES_PER_MB = 1_000_000;
 
 const OSM_FORMAT = { read: readOsm, maxSizeMb: 250 };
 /** GeoJSON is parsed whole, so its limit is lower. */
