@@ -5,7 +5,6 @@ import {
   READY_BADGE,
   recordDownloadedPaths,
   startDownload,
-  startWalk,
 } from '../support/browser-downloads';
 import { expect, test } from '../support/browser-fixtures';
 
@@ -17,7 +16,12 @@ for (const build of ['dev', 'production']) {
   test.describe(`${build} build`, () => {
     test.use({ build });
 
-    test('a downloaded trail and its map load in airplane mode', async ({ context, page, server }) => {
+    test('check 2: a downloaded trail and its map load in airplane mode', async ({
+      app,
+      context,
+      page,
+      server,
+    }) => {
       await downloadTrail(page);
       await expect(page.getByRole('progressbar', { name: 'Download progress' })).toHaveAttribute(
         'aria-valuenow',
@@ -30,7 +34,7 @@ for (const build of ['dev', 'production']) {
 
       await context.setOffline(true);
       await server.stop();
-      await startWalk(page);
+      await app.startWalk();
       await expectWalkMap(page);
     });
   });

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { projectPosition } from '@trails/content';
-import { downloadTrail, expectWalkMap, startWalk } from '../support/browser-downloads';
+import { downloadTrail, expectWalkMap } from '../support/browser-downloads';
 import { expect, test } from '../support/browser-fixtures';
 import {
   dragMouse,
@@ -23,11 +23,11 @@ test.describe('the walk map', () => {
   test.beforeEach(async ({ app, page }) => {
     await app.openFirstTime('/trail/riverside');
     await app.updateSettings({ reduceMotion: true });
-    await startWalk(page);
+    await app.startWalk();
     await expectWalkMap(page);
   });
 
-  test('offline with no download, Satellite and Street are disabled with a reason', async ({
+  test('check 8: offline with no download, Satellite and Street are disabled with a reason', async ({
     app,
     page,
     context,

@@ -5,9 +5,9 @@ import {
   downloadTrail,
   expectWalkMap,
   getVisibleText,
-  startWalk,
   waitForServiceWorker,
 } from '../support/browser-downloads';
+import { createAppDriver } from '../support/browser-driver';
 import { test as base, expect } from '../support/browser-fixtures';
 
 const test = base.extend({
@@ -62,11 +62,15 @@ test.beforeEach(async ({ app, page }) => {
   await waitForServiceWorker(page);
 });
 
-test('a downloaded walk opens from cold with the server stopped', async ({ context, page, server }) => {
+test('check 2: a downloaded walk opens from cold with the server stopped', async ({
+  context,
+  page,
+  server,
+}) => {
   await getVisibleText(page, 'Riverside').click();
   await downloadTrail(page);
   const newPage = await reopenWithoutServer({ context, page, server }, '/trail/riverside');
-  await startWalk(newPage);
+  await createAppDriver(newPage).startWalk();
   await expectWalkMap(newPage);
 });
 
@@ -112,9 +116,9 @@ test('a change to the shell within a release reaches a later load', async ({ pag
   await expect.poll(async () => (await page.reload()).text()).toContain('data-revision="2"');
 });
 
-test('a new release does not interrupt a walk', async ({ page, webDirectory }) => {
+test('a new release does not interrupt a walk', async ({ app, page, webDirectory }) => {
   await getVisibleText(page, 'Riverside').click();
-  await startWalk(page);
+  await app.startWalk();
   const timeOrigin = await page.evaluate('performance.timeOrigin');
   await deployNextRelease(webDirectory);
   await installNextRelease(page);

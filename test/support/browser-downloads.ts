@@ -16,12 +16,6 @@ export async function downloadTrail(page: Page) {
   await expect(getVisibleText(page, READY_BADGE)).toBeVisible();
 }
 
-/** Starts the walk from Trail Detail, through the sheet that precedes it on the web. */
-export async function startWalk(page: Page) {
-  await page.getByRole('button', { name: 'Start walk' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Start walk' }).click();
-}
-
 /** Waits until the walk screen shows its pins on a decoded map image. */
 export async function expectWalkMap(page: Page) {
   await expect(page.getByRole('button', { name: /^Place 1: Bridge 1/ })).toBeVisible();
