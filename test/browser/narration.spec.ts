@@ -1,3 +1,4 @@
+import { createAppDriver } from '../support/browser-driver';
 import { expect, test } from '../support/browser-fixtures';
 import { getPointPosition } from '../support/generated-guide';
 
@@ -20,6 +21,34 @@ test.describe('with English audio playing in the sheet', () => {
     await pollAudio(app, 'currentTime').toBeGreaterThan(0.2);
     expect(await page.locator('audio').evaluate((audio) => audio.played.start(0))).toBe(0);
     await expect(page.getByText('Hanes Pont 1, ger y dŵr.')).toBeVisible();
+  });
+
+  test.describe('and a second tab that starts another clip', () => {
+    let secondApp;
+
+    test.beforeEach(async ({ context }) => {
+      const secondPage = await context.newPage();
+      secondApp = createAppDriver(secondPage);
+      await secondPage.goto('/point/riverside-2');
+      await secondApp.getButton('Play').click();
+      await pollAudio(secondApp, 'currentTime').toBeGreaterThan(0.2);
+    });
+
+    test('the first tab pauses', async ({ app }) => {
+      await pollAudio(app, 'paused').toBe(true);
+      await expect(app.getButton('Pause')).toHaveCount(0);
+    });
+
+    test('a change of language restarts only the tab that was playing', async ({ app }) => {
+      await expect(app.getButton('Pause')).toHaveCount(0);
+      await app.updateSettings({ language: 'cy' });
+      await expect
+        .poll(secondApp.readAudio)
+        .toMatchObject({ src: expect.stringContaining('riverside-2.cy'), paused: false });
+      await expect
+        .poll(app.readAudio)
+        .toMatchObject({ src: expect.stringContaining('riverside-1.cy'), paused: true });
+    });
   });
 
   test('a speed chip changes the playback rate', async ({ page, app }) => {

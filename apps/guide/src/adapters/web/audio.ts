@@ -6,6 +6,7 @@ const STATUS_EVENTS = ['loadedmetadata', 'canplay', 'playing', 'waiting', 'pause
 export function createWebAudio(): AudioOutput {
   const element = document.body.appendChild(new Audio());
   const mediaSession = 'mediaSession' in navigator ? navigator.mediaSession : null;
+  const playbackChannel = new BroadcastChannel('playback');
   let tracks: AudioTrack[] = [];
   let trackIndex = 0;
   let preloadedUri: string | null = null;
@@ -51,6 +52,9 @@ export function createWebAudio(): AudioOutput {
   }
 
   for (const eventName of STATUS_EVENTS) element.addEventListener(eventName, emitStatus);
+  // Playback in one tab pauses every other tab.
+  element.addEventListener('play', () => playbackChannel.postMessage('play'));
+  playbackChannel.addEventListener('message', () => element.pause());
   element.addEventListener('error', () => listener?.onError());
   element.addEventListener('ended', () => {
     const hasNextTrack = trackIndex < tracks.length - 1;

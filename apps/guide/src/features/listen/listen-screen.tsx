@@ -20,12 +20,19 @@ import { Gallery } from '../trails/gallery';
 import { NotFoundScreen } from '../trails/not-found-screen';
 import { PointListSheet } from './point-list-sheet';
 
-/** The Audio Trail Player. It shows the bookmarked point, which follows playback. */
+/** The Audio Trail Player. It shows the loaded point, or else the bookmark, which all browser tabs share. */
 export function ListenScreen({ trail }: { trail: Trail }) {
   const { narration } = useServices();
   const { formatMessage, language } = useTranslator();
   const [isListOpen, setIsListOpen] = useState(false);
-  const pointId = useStore(narration.history.state, ({ bookmarks }) => bookmarks[trail.id]?.pointId);
+  const loadedPointId = useStore(narration.playback, ({ item }) =>
+    item?.trail.id === trail.id ? item.point.id : undefined,
+  );
+  const bookmarkedPointId = useStore(
+    narration.history.state,
+    ({ bookmarks }) => bookmarks[trail.id]?.pointId,
+  );
+  const pointId = loadedPointId ?? bookmarkedPointId;
   const point = trail.points.find(({ id }) => id === pointId) ?? trail.points[0];
   if (!point || trail.kind !== 'audioOnly') return <NotFoundScreen />;
 

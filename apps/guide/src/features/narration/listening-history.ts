@@ -75,6 +75,12 @@ export function createListeningHistory(documents: Documents) {
         ...bookmarks,
         [trail.id]: { pointId: point.id, positionSec: 0 },
       })),
+    rewindBookmarks: () =>
+      updateField('bookmarks', (bookmarks) =>
+        Object.fromEntries(
+          Object.entries(bookmarks).map(([trailId, { pointId }]) => [trailId, { pointId, positionSec: 0 }]),
+        ),
+      ),
     clearBookmarks: () => updateField('bookmarks', () => ({})),
     saveLanguageOverride: (item: NarrationItem, language: Language) =>
       updateField('languageOverrides', (overrides) => ({ ...overrides, [getLanguageScope(item)]: language })),

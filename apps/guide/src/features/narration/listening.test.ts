@@ -100,3 +100,42 @@ test('starting a walk stops the at-home trail, which would hold back every arriv
   narration.beginWalk(walkItems[0].trail, { isBackgroundTracking: false });
   expect(audio.tracks).toEqual([]);
 });
+
+test('an open sheet follows an at-home trail to its next point', async () => {
+  narration.openSheet(homeItems[0]);
+  await playItem(homeItems[0]);
+  audio.finishTrack();
+  expect(narration.state.getState().sheetItem).toEqual(homeItems[1]);
+});
+
+test('a clip continues when the app switches to the language that it is already in', async () => {
+  narration.setItemLanguage(walkItems[0], 'cy');
+  await playItem(walkItems[0], 10);
+  await settings.updateSettings({ language: 'cy' });
+  await playFor(0);
+  expect([audio.getPlayingUri(), audio.positionSec]).toEqual(['1.cy.mp3', 10]);
+});
+
+test('after a restart, a change of language plays the bookmarked point from 0', async () => {
+  await playItem(homeItems[1], 10);
+  await playFor(0);
+  ({ audio, narration, settings, playFor } = await createNarrationHarness({ storage }));
+  await settings.updateSettings({ language: 'cy' });
+  await playItem(homeItems[1], 0);
+  expect([audio.getPlayingUri(), audio.positionSec]).toEqual(['2.cy.mp3', 0]);
+});
+
+test('a language chip on another at-home point leaves the bookmark where it is', async () => {
+  await playItem(homeItems[2]);
+  narration.skipClip();
+  narration.setItemLanguage(homeItems[0], 'cy');
+  expect(narration.history.state.getState().bookmarks.home.pointId).toBe(homeItems[2].point.id);
+});
+
+test('an arrival waits for the current at-home clip, not for the whole trail', async () => {
+  await playItem(homeItems[0]);
+  await narration.handleArrivals([walkItems[2]], { canPlay: true });
+  audio.finishTrack();
+  await playFor(1);
+  expect(narration.playback.getState()).toMatchObject({ item: walkItems[2], status: 'playing' });
+});

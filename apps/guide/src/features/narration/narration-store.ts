@@ -15,7 +15,7 @@ import {
   type PlaybackRate,
 } from './listening-history';
 import { getPointIndex, hasAudio, isSameItem, type NarrationItem } from './narration-item';
-import { createPlayer, isIdle, isSounding } from './player';
+import { createPlayer, isIdle, isSounding, type Playback } from './player';
 import type { AssetResolver } from './playlist';
 import { createWalkAudioSession } from './walk-audio-session';
 
@@ -57,6 +57,7 @@ export function createNarrationStore({
     network,
     assets: downloads,
     onIdle: handleIdle,
+    shouldEndPlaylist: () => state.getState().queue.length > 0,
     onClipEnd({ trail, point }) {
       if (trail.kind === 'audioOnly') void visits.recordVisit(point, 'audio');
     },
@@ -95,13 +96,12 @@ export function createNarrationStore({
       showPointToast('narration.failedToast', item);
       if (item.trail.kind === 'walk') state.setState({ sheetItem: item });
     }
-    if (item?.trail.kind === 'audioOnly' && status === 'ended') {
-      // An offline playlist ends early at a missing clip. Trying that clip plays it or reports the failure.
-      const point = item.trail.points.slice(getPointIndex(item) + 1).find(hasAudio);
-      if (point) playItem({ trail: item.trail, point });
-      if (point) return true;
-    }
-    return playNextQueued();
+    if (playNextQueued()) return true;
+    if (item?.trail.kind !== 'audioOnly' || status !== 'ended') return false;
+    // An offline playlist ends early at a missing clip. Trying that clip plays it or reports the failure.
+    const point = item.trail.points.slice(getPointIndex(item) + 1).find(hasAudio);
+    if (point) playItem({ trail: item.trail, point });
+    return point !== undefined;
   }
 
   function togglePlayback(item: NarrationItem): void {
@@ -155,20 +155,35 @@ export function createNarrationStore({
   }
 
   /** Restarts the loaded clip from 0 in the app's new language, paused if it was paused. */
-  function handleAppLanguageChange(): void {
+  function handleAppLanguageChange(language: Language): void {
+    const { languageOverrides } = history.state.getState();
     void history.clearLanguageOverrides();
+    void history.rewindBookmarks();
     const { item, status } = player.state.getState();
-    if (!item || isIdle(status)) return;
+    if (!item || isIdle(status) || languageOverrides[getLanguageScope(item)] === language) return;
     playItem(item);
     if (!isSounding(status)) player.pausePlayback();
+  }
+
+  /** Keeps an open sheet on the playing point when an at-home trail advances. */
+  function followAutoAdvance({ item }: Playback, previous: Playback): void {
+    const hasAdvanced = item !== previous.item && item?.trail === previous.item?.trail;
+    if (
+      hasAdvanced &&
+      item?.trail.kind === 'audioOnly' &&
+      isSameItem(state.getState().sheetItem, previous.item)
+    ) {
+      state.setState({ sheetItem: item });
+    }
   }
 
   async function load(): Promise<void> {
     await history.load();
     player.state.subscribe(history.recordPlayback);
+    player.state.subscribe(followAutoAdvance);
     lifecycle.subscribe(player.checkForStall);
     settings.state.subscribe((current, previous) => {
-      if (current.language !== previous.language) handleAppLanguageChange();
+      if (current.language !== previous.language) handleAppLanguageChange(current.language);
       if (!current.autoPlay && previous.autoPlay) state.setState({ queue: [] });
     });
   }
@@ -214,7 +229,12 @@ export function createNarrationStore({
     setItemLanguage(item: NarrationItem, language: Language) {
       void history.saveLanguageOverride(item, language);
       if (isSameItem(item, player.state.getState().item)) playItem(item);
-      else if (item.trail.kind === 'audioOnly') void history.saveBookmark(item);
+      else if (getBookmarkedSec(history.state.getState(), item) > 0) void history.saveBookmark(item);
+    },
+
+    /** Call before a new walk: a clip that was previewed and left paused would hold back every arrival. */
+    discardPausedClip() {
+      if (player.state.getState().status === 'paused') player.stopPlayback();
     },
 
     beginWalk(trail: Trail, { isBackgroundTracking }: { isBackgroundTracking: boolean }) {

@@ -32,6 +32,8 @@ interface PlayerDependencies {
   assets: AssetResolver;
   /** Called when a clip plays to its end. */
   onClipEnd(item: NarrationItem): void;
+  /** If true when a clip ends, the rest of the playlist does not play. */
+  shouldEndPlaylist(): boolean;
   /** Called when the status becomes `ended` or `failed`. Returns true if it started another clip. */
   onIdle(): boolean;
 }
@@ -47,7 +49,14 @@ export function isSounding(status: PlaybackStatus): boolean {
 }
 
 /** Tracks the one clip that the audio output holds. A clip counts as playing only once it advances. */
-export function createPlayer({ audio, network, assets, onClipEnd, onIdle }: PlayerDependencies) {
+export function createPlayer({
+  audio,
+  network,
+  assets,
+  onClipEnd,
+  shouldEndPlaylist,
+  onIdle,
+}: PlayerDependencies) {
   const state = createStore<Playback>(() => NO_PLAYBACK);
   /** Rises with each start and stop, which invalidates the callbacks of earlier ones. */
   let generation = 0;
@@ -109,7 +118,7 @@ export function createPlayer({ audio, network, assets, onClipEnd, onIdle }: Play
       onTrackEnd(trackIndex) {
         if (generation !== ownGeneration) return;
         onClipEnd(getItem(trackIndex));
-        if (trackIndex === entries.length - 1) finishPlayback('ended');
+        if (trackIndex === entries.length - 1 || shouldEndPlaylist()) finishPlayback('ended');
       },
       onError() {
         if (generation === ownGeneration) finishPlayback('failed');

@@ -8,7 +8,7 @@ import { useTranslator } from '../../i18n/language-context';
 import { SEEK_STEP_SEC } from '../../ports/audio';
 import { Icon, type IconGlyph } from '../../ui/icon';
 import { Text } from '../../ui/text';
-import { TARGET_SIZE } from '../../ui/theme';
+import { TARGET_SIZE, useTheme } from '../../ui/theme';
 import { Touchable, type TouchableProps } from '../../ui/touchable';
 import { useServices } from '../services';
 import { getBookmarkedSec } from './listening-history';
@@ -38,6 +38,7 @@ interface TransportControlsProps {
 export function TransportControls({ item, previousButton, nextButton }: TransportControlsProps) {
   const { narration } = useServices();
   const { formatMessage } = useTranslator();
+  const { textScale } = useTheme();
   const language = useItemLanguage(item);
   const playback = useStore(narration.playback, (state) => (isSameItem(item, state.item) ? state : null));
   const bookmarkedSec = useStore(narration.history.state, (history) => getBookmarkedSec(history, item));
@@ -48,8 +49,10 @@ export function TransportControls({ item, previousButton, nextButton }: Transpor
   const isSilent = !hasAudio(item.point);
 
   return (
-    <View>
-      <SeekBar positionSec={positionSec} durationSec={durationSec} onSeek={seekTo} />
+    <View style={styles.controls}>
+      <View style={[styles.seekBar, { flexBasis: 240 * textScale }]}>
+        <SeekBar positionSec={positionSec} durationSec={durationSec} onSeek={seekTo} />
+      </View>
       <View style={styles.buttons}>
         {previousButton}
         <StepButton
@@ -72,7 +75,15 @@ export function TransportControls({ item, previousButton, nextButton }: Transpor
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  seekBar: { flexGrow: 1, flexShrink: 1 },
+  buttons: {
+    flexGrow: 1,
+    flexBasis: 260,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+  },
   step: { width: TARGET_SIZE, height: TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
   stepLabel: { position: 'absolute' },
 });

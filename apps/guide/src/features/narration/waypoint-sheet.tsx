@@ -85,7 +85,8 @@ export function WaypointSheet({ item }: { item: NarrationItem }) {
 
   return (
     <Sheet
-      key={point.id}
+      // A new dialog announces each arrival. Auto-advance must neither announce nor move focus.
+      key={trail.kind === 'walk' ? point.id : trail.id}
       label={selectText(getPointTitle(point), language)}
       onClose={narration.closeSheet}
       footer={
@@ -96,7 +97,7 @@ export function WaypointSheet({ item }: { item: NarrationItem }) {
       }
     >
       <PointHeading item={item} />
-      <Gallery owner={trail} paths={point.images} />
+      <Gallery key={point.id} owner={trail} paths={point.images} />
       <NarrationOptions item={item} />
       <View style={styles.actions}>
         <VisitControl item={item} />

@@ -28,7 +28,7 @@ export interface WalkDependencies {
   location: LocationStore;
   narration: Pick<
     NarrationStore,
-    'beginWalk' | 'endWalk' | 'handleArrivals' | 'handleWalkerMoved' | 'openSheet'
+    'beginWalk' | 'discardPausedClip' | 'endWalk' | 'handleArrivals' | 'handleWalkerMoved' | 'openSheet'
   >;
   settings: SettingsStore;
   toasts: ToastStore;

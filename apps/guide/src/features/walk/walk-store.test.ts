@@ -144,3 +144,15 @@ describe.each([true, false])('with backgroundTracking %s', (backgroundTracking) 
     });
   });
 });
+
+test('a clip that was previewed and left paused does not hold back the first arrival', async () => {
+  const app = await launchApp();
+  const [trail] = app.downloads.getTrails();
+  const previewedItem = { trail, point: trail.points[0] };
+  app.narration.playItem(previewedItem);
+  await vi.advanceTimersByTimeAsync(0);
+  app.narration.togglePlayback(previewedItem);
+  await app.walk.startWalk(trail);
+  await app.standAt(200);
+  expect(app.ports.audio.getPlayingUri()).toMatch(/2\.en\.mp3$/);
+});

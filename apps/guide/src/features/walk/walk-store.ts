@@ -87,6 +87,7 @@ export function createWalkStore(dependencies: WalkDependencies) {
     /** Replaces any unfinished journey. Call it from a tap, which browsers require to unlock audio. */
     async startWalk(trail: Trail): Promise<void> {
       const previousEnded = state.getState().journey ? journeys.setStatus('ended') : undefined;
+      narration.discardPausedClip();
       resources.beginAudioSession(trail);
       requestPermissionIfUndetermined();
       analytics.capture('walk_started', { trailId: trail.id });
