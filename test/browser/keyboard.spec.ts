@@ -42,3 +42,34 @@ test('an arrow key moves the seek bar', async ({ page, app }) => {
     )
     .toBe(5);
 });
+
+test('focus moves to the next control when the focused one is removed', async ({ app }) => {
+  await app.openFirstTime('/point/riverside-1');
+  await app.getButton('Close').press('Tab');
+  await app.getButton('Mark as visited').press('Enter');
+  await expect(app.getButton('Transcript')).toBeFocused();
+});
+
+test('focus moves to an adjacent control when the focused one is disabled', async ({ page, app }) => {
+  await page.route('**/*.mp3', () => undefined);
+  await app.openFirstTime('/trail/at-home/listen');
+  await app.getButton('Next place').press('Enter');
+  await app.getButton('Previous place').press('Enter');
+  await expect(app.getButton('Back 15 seconds')).toBeFocused();
+});
+
+test('a row of the at-home trail opens the player at that point', async ({ page, app }) => {
+  await app.openFirstTime('/trail/at-home');
+  await app.getButton(/^47\. Story 47/).press('Enter');
+  await expect(page).toHaveURL('/trail/at-home/listen');
+  await expect(page.getByRole('heading', { name: 'Story 47' })).toBeVisible();
+});
+
+test("the player's list opens at the current point", async ({ page, app }) => {
+  await app.openFirstTime('/trail/at-home');
+  await app.getButton(/^47\. Story 47/).press('Enter');
+  await app.getButton('All places').press('Enter');
+  const currentRow = page.getByRole('dialog').getByRole('button', { name: /^47\. Story 47/ });
+  await expect(currentRow).toBeInViewport();
+  await expect(currentRow).toBeFocused();
+});

@@ -5,11 +5,13 @@ import { WaypointSheet } from '../features/narration/waypoint-sheet';
 import { useServices } from '../features/services';
 import { ToastView } from '../features/toasts/toast-view';
 import { HEADER_HEIGHT, SPACING } from '../ui/theme';
+import { useFocusRecovery } from '../ui/use-focus-recovery';
 
 /** What floats over every screen: the Waypoint Sheet, which has its own toast, or else the toast. */
 export function AppOverlays() {
   const { top } = useSafeAreaInsets();
   const sheetItem = useStore(useServices().narration.state, (state) => state.sheetItem);
+  useFocusRecovery();
   if (sheetItem) return <WaypointSheet item={sheetItem} />;
   return (
     <View style={[styles.toast, { top: top + HEADER_HEIGHT + SPACING.sm }]}>

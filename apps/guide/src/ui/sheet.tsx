@@ -1,5 +1,5 @@
 import ChevronDown from '@lucide/icons/icons/chevron-down';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { Animated, PanResponder, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslator } from '../i18n/language-context';
@@ -16,12 +16,13 @@ interface SheetProps {
   /** The dialog's accessible name. */
   label: string;
   onClose(): void;
+  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet, open while it is mounted. Its button or a downward drag on its header closes it. */
-export function Sheet({ label, onClose, footer, children }: SheetProps) {
+export function Sheet({ label, onClose, scrollRef, footer, children }: SheetProps) {
   const { colors, reduceMotion } = useTheme();
   const { formatMessage } = useTranslator();
   const insets = useSafeAreaInsets();
@@ -66,7 +67,7 @@ export function Sheet({ label, onClose, footer, children }: SheetProps) {
           <IconButton icon={ChevronDown} label={formatMessage('common.close')} onPress={onClose} />
           <LanguageSwitch />
         </View>
-        <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.content}>
+        <ScrollView ref={scrollRef} tabIndex={0} style={styles.scroll} contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
         {footer ? <View style={[styles.footer, { borderColor: colors.divider }]}>{footer}</View> : null}

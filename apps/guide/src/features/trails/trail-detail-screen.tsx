@@ -28,13 +28,20 @@ function getGalleryPaths({ coverImage, gallery, points }: Trail): string[] {
 function TrailPointRow({ trail, point }: { trail: Trail; point: Waypoint }) {
   const { narration } = useServices();
   const { language } = useTranslator();
+
+  function openPoint(): void {
+    if (trail.kind === 'walk') return narration.openSheet({ trail, point });
+    narration.jumpToItem({ trail, point });
+    router.push(`/trail/${trail.slug}/listen`);
+  }
+
   return (
     <PointRow
       trail={trail}
       point={point}
       isVisited={useVisitedCount([point]) > 0}
       detail={formatPointDuration(point, language)}
-      onPress={() => narration.openSheet({ trail, point })}
+      onPress={openPoint}
     />
   );
 }
