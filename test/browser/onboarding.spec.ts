@@ -7,7 +7,7 @@ test('check 1: an English device preselects English, and choosing Cymraeg gives 
   await page.goto('/');
   await expect(page.getByRole('button', { pressed: true })).toHaveText('English');
   await app.getButton('Cymraeg').click();
-  await app.getButton('Dim nawr').click();
+  await app.getButton('Nid nawr').click();
 
   await expect(page.getByRole('tab')).toHaveText(['Llwybrau', 'Archwilio', 'Cardiau post', 'Gosodiadau']);
   await expect(app.getButton(/Glan yr Afon/)).toBeVisible();
@@ -54,4 +54,16 @@ test('settings survive a reload', async ({ page, app }) => {
   await app.updateSettings({});
   await page.reload();
   await expect(page.getByRole('switch', { name: 'High contrast' })).toBeChecked();
+});
+
+test('with browser storage blocked, the app warns and still plays a point', async ({ page, app }) => {
+  await page.addInitScript(() => {
+    indexedDB.open = () => {
+      throw new DOMException('Site data is blocked', 'SecurityError');
+    };
+  });
+  await app.openFirstTime('/point/riverside-1');
+  await expect(page.getByText('Your latest changes could not be saved.')).toBeVisible();
+  await app.getButton('Play').click();
+  await expect.poll(async () => (await app.readAudio()).currentTime).toBeGreaterThan(0);
 });

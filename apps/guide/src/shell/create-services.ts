@@ -12,6 +12,9 @@ import type { Services } from '../features/services';
 import { createDocuments } from '../features/storage/documents';
 import type { Ports } from '../ports';
 
+/** A walk saves every few seconds, and each toast is announced over the narration. */
+const SAVE_ERROR_TOAST_INTERVAL_MS = 60_000;
+
 /** Builds the stores, starts loading them and defines the background task. It needs no React. */
 export function createServices(ports: Ports): Services {
   const toasts = createToastStore();
@@ -36,21 +39,33 @@ export function createServices(ports: Ports): Services {
     visits,
   });
 
+  let lastSaveErrorToastMs = -Infinity;
+
   function reportSaveError(error: unknown): void {
     console.warn('Could not save a document', error);
+    if (Date.now() - lastSaveErrorToastMs < SAVE_ERROR_TOAST_INTERVAL_MS) return;
+    lastSaveErrorToastMs = Date.now();
     toasts.showToast(settings.getTranslator().formatMessage('common.saveFailed'));
+  }
+
+  /** Never rejects, because the app renders nothing until every store has loaded. */
+  async function loadStore(store: { load(): Promise<void> }): Promise<void> {
+    try {
+      await store.load();
+    } catch (error) {
+      console.warn('Could not load a store', error);
+      toasts.showToast(settings.getTranslator().formatMessage('error.startFailed'));
+    }
   }
 
   async function loadStores(): Promise<void> {
     await Promise.all([
-      catalog.load().then(catalog.start),
+      loadStore(catalog).then(catalog.start),
       // Narration reacts to a change of language, which loading the settings is not.
-      settings.load().then(() => Promise.all([analytics.load(), location.load(), narration.load()])),
-      downloads.load(),
-      postcards.load(),
-      visits.load(),
+      loadStore(settings).then(() => Promise.all([analytics, location, narration].map(loadStore))),
+      ...[downloads, postcards, visits].map(loadStore),
     ]);
-    await walk.load();
+    await loadStore(walk);
     downloads.start();
   }
 

@@ -105,6 +105,13 @@ describe('a saved postcard', () => {
   });
 });
 
+test('the editor shares the postcard that it saves', async () => {
+  const { ports } = await renderApp('/postcards');
+  for (const name of ['Make a postcard', 'Take photo', 'Save and share']) await pressControl(name);
+  await screen.findByRole('button', { name: /^Postcard, / });
+  expect(ports.postcardImages.sharedPaths).toEqual([...ports.postcardImages.filePaths]);
+});
+
 test('a postcard that cannot be saved stays in the editor', async () => {
   const { ports } = await renderApp('/postcard/new');
   ports.postcardImages.saveImage = () => Promise.reject(new Error('The disk is full'));

@@ -21,7 +21,7 @@ interface ConfirmDialogProps {
 /** A confirmation, open while it is mounted. */
 export function ConfirmDialog(props: ConfirmDialogProps) {
   const { title, message, confirmLabel, cancelLabel, isDestructive = false, onConfirm, onClose } = props;
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
   const { formatMessage } = useTranslator();
   const insets = useSafeAreaInsets();
   return (
@@ -38,7 +38,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
         ]}
         contentContainerStyle={styles.content}
       >
-        <Text variant="heading" headingLevel={2}>
+        <Text variant={textScale < 2 ? 'heading' : 'subheading'} headingLevel={2}>
           {title}
         </Text>
         <Text style={styles.message}>{message}</Text>

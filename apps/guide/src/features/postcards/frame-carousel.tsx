@@ -7,7 +7,7 @@ import { useTranslator } from '../../i18n/language-context';
 import { IconButton } from '../../ui/button';
 import { Image } from '../../ui/image';
 import { LocalizedText } from '../../ui/localized-text';
-import { RADIUS, SPACING, useTheme } from '../../ui/theme';
+import { RADIUS, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useGuide } from '../downloads/use-trails';
 import { listFrames, useFrameSource, type PostcardFrame } from './frames';

@@ -2,6 +2,7 @@ import { selectText } from '@trails/content';
 import { router, useLocalSearchParams, usePreventRemove } from 'expo-router';
 import Camera from '@lucide/icons/icons/camera';
 import Images from '@lucide/icons/icons/images';
+import Share2 from '@lucide/icons/icons/share-2';
 import SwitchCamera from '@lucide/icons/icons/switch-camera';
 import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { useRef, useState } from 'react';
@@ -25,7 +26,7 @@ import { PostcardPreview } from './postcard-preview';
 import { usePhotoSource } from './use-photo-source';
 
 export function PostcardEditorScreen() {
-  const { postcards, toasts } = useServices();
+  const { ports, postcards, toasts } = useServices();
   const { formatMessage, language } = useTranslator();
   const parameters = useLocalSearchParams<{ trailId?: string }>();
   const source = usePhotoSource();
@@ -39,21 +40,24 @@ export function PostcardEditorScreen() {
   const [blockedExit, setBlockedExit] = useState<{ repeat(): void } | null>(null);
   const capturing = useTask('postcards.captureFailed');
   const saving = useTask('postcards.saveFailed');
+  const sharing = useTask('postcards.shareFailed');
 
   const trail = useTrails().find(({ id }) => id === trailId);
   const hasPhoto = source.photoUri !== null;
+  const canSave = canvasStatus === 'ready' && !saving.isRunning;
   const allowExit = usePreventRemove((hasPhoto || caption !== '') && !isFinished, setBlockedExit);
 
   async function takePhoto(): Promise<void> {
     if (cameraRef.current) source.setPhotoUri(await cameraRef.current.takePhoto());
   }
 
-  async function savePostcard(): Promise<void> {
+  async function savePostcard({ shouldShare } = { shouldShare: false }): Promise<void> {
     if (!canvasRef.current) return;
     const details = { frameId: frame.id, caption: caption.trim(), trailId: trail?.id ?? null };
-    await postcards.savePostcard(await canvasRef.current.captureJpeg(), details);
+    const { filePath } = await postcards.savePostcard(await canvasRef.current.captureJpeg(), details);
     toasts.showToast(formatMessage('postcards.saved'));
     setIsFinished(true);
+    if (shouldShare) await sharing.runTask(() => ports.postcardImages.shareImage(filePath));
     allowExit();
     router.dismissTo('/postcards');
   }
@@ -68,7 +72,7 @@ export function PostcardEditorScreen() {
       />
       <Button
         label={formatMessage(hasPhoto ? 'postcards.save' : 'postcards.capture')}
-        disabled={hasPhoto ? canvasStatus !== 'ready' || saving.isRunning : source.cameraStatus !== 'ready'}
+        disabled={hasPhoto ? !canSave : source.cameraStatus !== 'ready'}
         onPress={() => (hasPhoto ? saving.runTask(savePostcard) : capturing.runTask(takePhoto))}
         style={styles.mainAction}
       />
@@ -104,12 +108,21 @@ export function PostcardEditorScreen() {
         </>
       )}
       {hasPhoto && (
-        <PostcardFields
-          caption={caption}
-          trailId={trail?.id ?? null}
-          onCaptionChange={setCaption}
-          onTrailChange={setTrailId}
-        />
+        <>
+          <PostcardFields
+            caption={caption}
+            trailId={trail?.id ?? null}
+            onCaptionChange={setCaption}
+            onTrailChange={setTrailId}
+          />
+          <Button
+            variant="secondary"
+            icon={Share2}
+            label={formatMessage('postcards.saveAndShare')}
+            disabled={!canSave}
+            onPress={() => saving.runTask(() => savePostcard({ shouldShare: true }))}
+          />
+        </>
       )}
       {blockedExit && (
         <ConfirmDialog

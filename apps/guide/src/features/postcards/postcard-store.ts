@@ -47,7 +47,7 @@ export function createPostcardStore({
     async savePostcard(
       temporaryUri: string,
       details: Pick<Postcard, 'frameId' | 'caption' | 'trailId'>,
-    ): Promise<void> {
+    ): Promise<Postcard> {
       const id = device.createUuid();
       const postcard = {
         ...details,
@@ -62,6 +62,7 @@ export function createPostcardStore({
         throw new Error(`The record of postcard ${id} could not be saved`);
       }
       analytics.capture('postcard_saved', details.trailId === null ? {} : { trailId: details.trailId });
+      return postcard;
     },
 
     /** Deletes the file first, so that an interruption cannot leave a photo that no record points to. */

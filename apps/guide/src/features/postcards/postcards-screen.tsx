@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Camera from '@lucide/icons/icons/camera';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import airmailFrame from '../../../assets/frames/airmail.png';
 import welcomeImage from '../../../assets/welcome.webp';
@@ -11,11 +11,14 @@ import { EmptyState } from '../../ui/empty-state';
 import { Image } from '../../ui/image';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useServices } from '../services';
 import { POSTCARD_ASPECT_RATIO, PostcardImage } from './postcard-image';
 import { formatPostcardLabel } from './postcard-label';
+
+/** The window width at 100% text. */
+const MIN_WIDTH_FOR_FOUR_COLUMNS = 600;
 
 function ExamplePostcard() {
   return (
@@ -29,7 +32,9 @@ function ExamplePostcard() {
 export function PostcardsScreen() {
   const translator = useTranslator();
   const { formatMessage, language } = translator;
+  const { textScale } = useTheme();
   const postcards = useStore(useServices().postcards.state, (state) => state.postcards);
+  const cellWidth = useWindowDimensions().width / textScale < MIN_WIDTH_FOR_FOUR_COLUMNS ? '50%' : '25%';
   return (
     <Screen
       title={formatMessage('tabs.postcards')}
@@ -55,7 +60,7 @@ export function PostcardsScreen() {
               key={postcard.id}
               aria-label={formatPostcardLabel(postcard, translator)}
               onPress={() => router.push(`/postcard/${postcard.id}`)}
-              style={styles.cell}
+              style={[styles.cell, { width: cellWidth }]}
             >
               <PostcardImage filePath={postcard.filePath} />
               <Text variant="caption" color="textMuted">
@@ -70,8 +75,8 @@ export function PostcardsScreen() {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.lg },
-  cell: { width: '48%', gap: SPACING.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.sm, rowGap: SPACING.lg },
+  cell: { paddingHorizontal: SPACING.sm, gap: SPACING.xs },
   example: {
     width: 180,
     aspectRatio: POSTCARD_ASPECT_RATIO,

@@ -15,6 +15,7 @@ export const common: Translations<typeof english> = {
   'common.saveFailed': 'Methwyd â chadw eich newidiadau diweddaraf. Rhyddhewch le ar y ddyfais hon.',
   'error.title': 'Aeth rhywbeth o’i le',
   'error.body': 'Methwyd â dangos y sgrin hon. Mae eich teithiau a’ch lawrlwythiadau yn ddiogel.',
+  'error.startFailed': 'Ni ddechreuodd rhan o’r ap. Caewch yr ap a’i agor eto.',
   'notFound.title': 'Nid yw hyn yn y canllaw',
   'notFound.body': 'Efallai ei fod wedi’i symud neu ei dynnu’n ôl.',
   'notFound.action': 'Gweld pob llwybr',

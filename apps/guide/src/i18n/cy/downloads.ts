@@ -30,7 +30,7 @@ export const downloads: Translations<typeof english> = {
   'downloads.offer.title': 'Gallech golli’r signal ar y ffordd',
   'downloads.offer.canStart': 'Gallwch gychwyn nawr. Y lleoedd cyntaf sy’n cael eu lawrlwytho gyntaf.',
 
-  'downloads.error.noSpace': 'Does dim digon o le. Mae angen {size} yn rhydd ar y ddyfais hon i lawrlwytho.',
+  'downloads.error.noSpace': 'Nid oes digon o le. Mae angen {size} yn rhydd ar y ddyfais hon i lawrlwytho.',
   'downloads.error.connection':
     'Roedd y cysylltiad yn torri o hyd. Rhowch gynnig arall arni lle mae’r signal yn well.',
   'downloads.error.server':
@@ -44,14 +44,14 @@ export const downloads: Translations<typeof english> = {
     other: 'Mae diweddariad i {count} llwybr a lawrlwythwyd',
   },
   'downloads.updates.message': 'Dim ond yr hyn sydd wedi newid fydd yn cael ei lawrlwytho.',
-  'downloads.updates.noNewFiles': 'Does dim sain na llun newydd i’w lawrlwytho.',
+  'downloads.updates.noNewFiles': 'Nid oes sain na llun newydd i’w lawrlwytho.',
 
   'downloads.delete': 'Dileu’r lawrlwythiad',
-  'downloads.delete.title': 'Dileu’r copi all-lein hwn?',
+  'downloads.delete.title': 'Dileu’r lawrlwythiad hwn?',
   'downloads.delete.message':
     'Bydd angen signal arnoch i glywed y llwybr hwn. Cedwir y lleoedd rydych wedi ymweld â nhw.',
   'downloads.deleteAll': 'Dileu pob lawrlwythiad',
-  'downloads.deleteAll.title': 'Dileu pob copi all-lein?',
+  'downloads.deleteAll.title': 'Dileu pob lawrlwythiad?',
   'downloads.deleteAll.message':
     'Bydd angen signal arnoch i glywed y llwybrau. Cedwir eich cardiau post a’r lleoedd rydych wedi ymweld â nhw.',
 

@@ -10,7 +10,7 @@ export const map: Translations<typeof english> = {
   'map.mode.offline': 'All-lein',
   'map.mode.satelliteDescription': 'Ffotograffau o’r awyr',
   'map.mode.streetDescription': 'Map stryd cyfredol',
-  'map.mode.offlineDescription': 'Map y canllaw ei hun. Ar ôl ei lawrlwytho, does dim angen signal.',
+  'map.mode.offlineDescription': 'Map y canllaw ei hun. Ar ôl ei lawrlwytho, nid oes angen signal.',
   'map.mode.needsConnection': 'Mae angen cysylltiad â’r rhyngrwyd',
   'map.mode.notConfigured': 'Nid yw ar gael gyda’r canllaw hwn',
   'map.zoomIn': 'Chwyddo i mewn',

@@ -35,7 +35,7 @@ export const narration: Translations<typeof english> = {
   'narration.noAudio': 'Nid oes sain ar gyfer y lle hwn.',
   'narration.welshAudioOnly': 'Mae’r sain yn Gymraeg yn unig.',
   'narration.englishAudioOnly': 'Mae’r sain yn Saesneg yn unig.',
-  'narration.notHeard': 'Heb eu clywed',
+  'narration.notHeard': 'Heb glywed eto',
   'narration.clearList': 'Clirio’r rhestr',
   'narration.waitingTitle': 'Cerdded i’r lle nesaf',
   'listen.previous': 'Y lle blaenorol',

@@ -19,6 +19,7 @@ export const postcards: Translations<typeof english> = {
   'postcards.trail': 'Llwybr (dewisol)',
   'postcards.noTrail': 'Dim un',
   'postcards.save': 'Cadw',
+  'postcards.saveAndShare': 'Cadw a rhannu',
   'postcards.saved': 'Mae’r cerdyn post wedi’i gadw',
   'postcards.saveFailed': 'Methwyd â chadw’r cerdyn post. Rhyddhewch le a rhowch gynnig arall arni.',
   'postcards.loadFailed': 'Methwyd ag agor y llun neu’r ffrâm. Dewiswch un arall.',

@@ -5,14 +5,14 @@ export const walk: Translations<typeof english> = {
   'location.allow': 'Caniatáu lleoliad',
   'location.denied.title': 'Ni all y canllaw weld eich lleoliad',
   'location.denied.body':
-    'Caniatewch leoliad i weld ble rydych chi a beth sydd gerllaw. Gallwch ddal i dapio unrhyw bin.',
+    'Caniatewch leoliad i weld ble rydych chi a beth sydd gerllaw. Gallwch ddal i dapio lleoedd ar y map.',
   'location.blocked.body':
-    'Caniatewch leoliad i’r ap hwn yng ngosodiadau’r system. Gallwch ddal i dapio unrhyw bin.',
+    'Caniatewch leoliad i’r ap hwn yng ngosodiadau’r system. Gallwch ddal i dapio lleoedd ar y map.',
   'location.blocked.browserBody':
-    'Caniatewch leoliad i’r wefan hon yn eich porwr, a gwiriwch ei fod ymlaen ar y ddyfais hon. Gallwch ddal i dapio unrhyw bin.',
+    'Caniatewch leoliad i’r wefan hon yn eich porwr, a gwiriwch ei fod ymlaen ar y ddyfais hon. Gallwch ddal i dapio lleoedd ar y map.',
   'location.servicesOff.title': 'Mae gwasanaethau lleoliad wedi’u diffodd',
   'location.servicesOff.body':
-    'Trowch nhw ymlaen yng ngosodiadau lleoliad neu breifatrwydd eich ffôn. Gallwch ddal i dapio unrhyw bin.',
+    'Trowch nhw ymlaen yng ngosodiadau lleoliad neu breifatrwydd eich ffôn. Gallwch ddal i dapio lleoedd ar y map.',
   'location.approximate.title': 'Trowch leoliad manwl ymlaen',
   'location.approximate.body':
     'Dim ond eich lleoliad bras sydd gan y canllaw, felly ni all ddweud pryd y byddwch yn cyrraedd lle.',
@@ -48,9 +48,9 @@ export const walk: Translations<typeof english> = {
   'walk.compass.nw': '{distance} i’r gogledd-orllewin',
   'walk.complete.title': 'Rydych wedi ymweld â phob lle',
   'walk.complete.body': 'Gorffennwch y daith i weld pa mor bell y daethoch.',
-  'walk.signal.searching': 'Yn chwilio am GPS',
+  'walk.signal.searching': 'Wrthi’n chwilio am GPS',
   'walk.signal.good': 'GPS yn dda',
-  'walk.signal.weak': 'Mae’r GPS yn rhy wan i agor lleoedd. Ewch i dir agored, neu tapiwch bin.',
+  'walk.signal.weak': 'Mae’r GPS yn rhy wan i agor lleoedd. Ewch i dir agored, neu tapiwch le ar y map.',
   'walk.offRoute.title': 'Rydych wedi gadael y llwybr',
   'walk.offRoute.body': 'Edrychwch ar y map i weld y ffordd yn ôl.',
   'walk.paused.title': 'Taith wedi’i hoedi',
@@ -72,7 +72,7 @@ export const walk: Translations<typeof english> = {
   'walk.background.failed':
     'Ni ddechreuodd eich ffôn olrhain yn y cefndir. Gwiriwch osodiadau lleoliad a batri’r ap hwn.',
   'walk.background.running': 'Yn gweithio yn eich poced',
-  'walk.notification.channel': 'Hysbysiadau ar daith',
+  'walk.notification.channel': 'Hysbysiadau yn ystod taith',
   'walk.notification.tracking': 'Yn dilyn eich taith. Oedwch neu gorffennwch hi i stopio’r GPS.',
   'walk.notification.arrival': 'Rydych wedi cyrraedd. Tapiwch i wrando neu ddarllen.',
   'walk.summary.title': 'Eich taith',
@@ -80,7 +80,7 @@ export const walk: Translations<typeof english> = {
   'walk.summary.duration': 'Amser',
   'walk.summary.visited': 'Wedi ymweld',
   'walk.summary.visitedCount': '{visited} o {total}',
-  'walk.summary.missed': 'Lleoedd a gollwyd',
+  'walk.summary.missed': 'Lleoedd heb eu cyrraedd',
   'walk.summary.missedHint': 'Gallwch ddal i wrando arnynt o’r fan hon.',
   'walk.summary.makePostcard': 'Creu cerdyn post',
   'walk.summary.allTrails': 'Gweld pob llwybr',

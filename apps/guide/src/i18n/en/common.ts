@@ -12,6 +12,7 @@ export const common = {
   'common.saveFailed': 'Your latest changes could not be saved. Free some space on this device.',
   'error.title': 'Something went wrong',
   'error.body': 'This screen could not be shown. Your walks and downloads are safe.',
+  'error.startFailed': 'Part of the app did not start. Close it and open it again.',
   'notFound.title': 'This is not in the guide',
   'notFound.body': 'It may have been moved or withdrawn.',
   'notFound.action': 'See all trails',

@@ -16,6 +16,7 @@ export const postcards = {
   'postcards.trail': 'Trail (optional)',
   'postcards.noTrail': 'None',
   'postcards.save': 'Save',
+  'postcards.saveAndShare': 'Save and share',
   'postcards.saved': 'Postcard saved',
   'postcards.saveFailed': 'The postcard could not be saved. Free some space and try again.',
   'postcards.loadFailed': 'This photo or frame could not be opened. Choose another.',

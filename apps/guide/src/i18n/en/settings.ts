@@ -10,12 +10,12 @@ export const settings = {
   'settings.sensitivity.standard': 'Standard',
   'settings.sensitivity.wide': 'Wide',
   'settings.sensitivity.description':
-    'Wide starts each place from further away. Try it among tall buildings or trees.',
+    'Wide opens each place from further away. Try it among tall buildings or trees.',
   'settings.storage': 'Storage',
   'settings.privacy': 'Privacy',
   'settings.analytics': 'Share usage analytics',
   'settings.analytics.description':
-    'Daily counts of the trails and places that people use, with no name, position or time of day.',
+    'Daily counts of the trails and places that people use, with no name, location or time of day.',
   'settings.erase': 'Erase walks and progress',
   'settings.erase.title': 'Erase walks and progress?',
   'settings.erase.body':
@@ -27,7 +27,7 @@ export const settings = {
   'about.collected.events':
     'While usage analytics are on, the app tells the publisher when it is opened, a trail is opened, a walk starts, a place is visited, a postcard is saved or a download fails. Each report holds the day, the language and a random number for this installation. The publisher keeps daily totals.',
   'about.collected.never':
-    'Your position, your track and your photos are never sent. There is no account. Turning analytics off in Settings discards unsent reports and changes the random number.',
+    'Your location, your track and your photos are never sent. There is no account. Turning analytics off in Settings discards unsent reports and changes the random number.',
   'about.collected.maps':
     'Satellite and Street maps come from an outside provider, which sees the area that you view. The Offline map does not.',
   'about.accessibilityStatement': 'Accessibility statement',
