@@ -137,3 +137,18 @@ test('check 11: 200% text doubles the text of Trail Detail without clipping its 
   await expect(page.getByText('A trail for tests.')).toHaveCSS('font-size', '34px');
   expect(await findLayoutProblems(page)).toEqual([]);
 });
+
+test.describe('on a phone in landscape', () => {
+  test.use({ viewport: { width: 844, height: 390 } });
+
+  test("the Language Picker shows the guide's name without scrolling", async ({ page, app }) => {
+    await page.goto('/');
+    await app.getButton('English').waitFor();
+    await expect(page.getByRole('heading').last()).toBeInViewport({ ratio: 1 });
+  });
+
+  test("Trails shows the first trail's title without scrolling", async ({ page, app }) => {
+    await app.openFirstTime();
+    await expect(page.getByText('Riverside', { exact: true })).toBeInViewport({ ratio: 1 });
+  });
+});

@@ -28,6 +28,7 @@ function TabBar({ state }: BottomTabBarProps) {
   const { formatMessage } = useTranslator();
   const isFocused = useIsFocused();
   const isSingleRow = useWindowDimensions().width / TABS.length >= MIN_TAB_WIDTH * textScale;
+  const selectedColor = isSingleRow ? 'action' : 'onAction';
   return (
     <View>
       {isFocused && <Deferred name="NarrationBar" />}
@@ -38,7 +39,7 @@ function TabBar({ state }: BottomTabBarProps) {
         <View role="tablist" aria-label={formatMessage('tabs.label')} style={styles.tabs}>
           {TABS.map(({ name, path, icon, labelKey }) => {
             const isSelected = state.routes[state.index]?.name === name;
-            const color = isSelected ? 'action' : 'textMuted';
+            const color = isSelected ? selectedColor : 'textMuted';
             return (
               <Touchable
                 key={name}
@@ -49,8 +50,10 @@ function TabBar({ state }: BottomTabBarProps) {
                   styles.tab,
                   {
                     width: isSingleRow ? '25%' : '50%',
-                    borderColor: isSelected ? colors.action : 'transparent',
+                    borderColor: isSelected && isSingleRow ? colors.action : 'transparent',
                   },
+                  // In two rows, a rule above a tab would look like the underline of the tab over it.
+                  isSelected && !isSingleRow && { backgroundColor: colors.action },
                 ]}
               >
                 {isSingleRow && <Icon glyph={icon} color={color} />}

@@ -1,6 +1,6 @@
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@trails/content';
 import Check from '@lucide/icons/icons/check';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import welcomeImage from '../../../assets/welcome.webp';
 import { getTranslator } from '../../i18n/translator';
 import { Icon } from '../../ui/icon';
@@ -13,6 +13,9 @@ import { useGuide } from '../downloads/use-trails';
 import { useServices } from '../services';
 import { useSetting } from '../settings/use-setting';
 import { Picture } from '../trails/picture';
+
+/** In a shorter landscape window, the cover would push the guide's name out of view. */
+const MIN_LANDSCAPE_HEIGHT_FOR_COVER = 600;
 
 function LanguageButton({ language }: { language: Language }) {
   const { settings } = useServices();
@@ -36,9 +39,21 @@ function LanguageButton({ language }: { language: Language }) {
   );
 }
 
+function GuideCover() {
+  const guide = useGuide();
+  if (guide?.coverImage) return <Picture owner={guide} path={guide.coverImage} variant="full" isDecorative />;
+  return (
+    <View style={styles.picture}>
+      <Image source={welcomeImage} />
+    </View>
+  );
+}
+
 /** The first screen. Everything on it is in both languages, Welsh first. */
 export function LanguagePicker() {
   const guide = useGuide();
+  const { width, height } = useWindowDimensions();
+  const isShortLandscape = width > height && height < MIN_LANDSCAPE_HEIGHT_FOR_COVER;
   const getName = (language: Language) =>
     guide?.name[language] ?? getTranslator(language).formatMessage('app.name');
   return (
@@ -47,17 +62,15 @@ export function LanguagePicker() {
       titlePosition="none"
       hasLanguageSwitch={false}
       isTextOnly
-      footer={LANGUAGES.map((language) => (
-        <LanguageButton key={language} language={language} />
-      ))}
-    >
-      {guide?.coverImage ? (
-        <Picture owner={guide} path={guide.coverImage} variant="full" isDecorative />
-      ) : (
-        <View style={styles.picture}>
-          <Image source={welcomeImage} />
+      footer={
+        <View style={[styles.buttons, width > height && styles.row]}>
+          {LANGUAGES.map((language) => (
+            <LanguageButton key={language} language={language} />
+          ))}
         </View>
-      )}
+      }
+    >
+      {!isShortLandscape && <GuideCover />}
       {LANGUAGES.map((language) => (
         <View key={language} style={styles.introduction}>
           <Text variant="title" headingLevel={1} language={language}>
@@ -75,7 +88,10 @@ export function LanguagePicker() {
 const styles = StyleSheet.create({
   picture: { width: '100%', aspectRatio: 3 / 2, borderRadius: RADIUS.picture, overflow: 'hidden' },
   introduction: { gap: SPACING.xs, marginTop: SPACING.md },
+  buttons: { gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   button: {
+    flexGrow: 1,
     minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',

@@ -25,23 +25,26 @@ function ProgressBadge({ trail }: { trail: Trail }) {
   );
 }
 
+/** The cover sits above the text, or beside it where both fit. */
 export function TrailCard({ trail }: { trail: Trail }) {
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
   return (
     <Touchable
       onPress={() => router.push(`/trail/${trail.slug}`)}
       style={[styles.card, { borderColor: colors.divider }]}
     >
       {trail.coverImage !== null && (
-        <Picture
-          owner={trail}
-          path={trail.coverImage}
-          variant="thumbnail"
-          aspectRatio={16 / 9}
-          isDecorative
-        />
+        <View style={styles.cover}>
+          <Picture
+            owner={trail}
+            path={trail.coverImage}
+            variant="thumbnail"
+            aspectRatio={16 / 9}
+            isDecorative
+          />
+        </View>
       )}
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: 300 * textScale }]}>
         <TrailFacts trail={trail} />
         <View style={styles.status}>
           <ProgressBadge trail={trail} />
@@ -53,7 +56,17 @@ export function TrailCard({ trail }: { trail: Trail }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, marginTop: SPACING.xs, paddingBottom: SPACING.margin, borderBottomWidth: 1 },
-  text: { gap: 6 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    rowGap: SPACING.md,
+    columnGap: SPACING.margin,
+    marginTop: SPACING.xs,
+    paddingBottom: SPACING.margin,
+    borderBottomWidth: 1,
+  },
+  cover: { flexGrow: 1, flexBasis: 200 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 6 },
   status: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, rowGap: SPACING.xs },
 });
