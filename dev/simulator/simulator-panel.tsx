@@ -12,6 +12,7 @@ import type { Simulator } from './simulator';
 
 const ENGLISH = { language: 'en', setLanguage() {} } as const;
 const SPEED_CHOICES = [1, 5, 20, 50].map((value) => ({ value, label: `${value}×` }));
+const MAX_MEASURABLE_SPEED_FACTOR = 5;
 const ACCURACY_CHOICES = [5, 10, 30, 80].map((value) => ({ value, label: `${value} m` }));
 
 const SWITCH_LABELS = {
@@ -61,6 +62,11 @@ export function SimulatorPanel({ simulator }: { simulator: Simulator }) {
             onChange={(speedFactor) => setState({ speedFactor })}
           />
         </View>
+        {state.speedFactor > MAX_MEASURABLE_SPEED_FACTOR && (
+          <Text variant="caption" color="textMuted">
+            The app takes strides this long for GPS errors, so the summary’s track and distance will be short.
+          </Text>
+        )}
         <View style={styles.row}>
           <Text variant="label">Accuracy</Text>
           <ChoiceGroup
