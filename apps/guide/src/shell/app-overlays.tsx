@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { WaypointSheet } from '../features/narration/waypoint-sheet';
 import { useServices } from '../features/services';
 import { ToastView } from '../features/toasts/toast-view';
+import { useToastLifetime } from '../features/toasts/use-toast-lifetime';
 import { HEADER_HEIGHT, SPACING } from '../ui/theme';
 import { useFocusRecovery } from '../ui/use-focus-recovery';
 
@@ -12,6 +13,7 @@ export function AppOverlays() {
   const { top } = useSafeAreaInsets();
   const sheetItem = useStore(useServices().narration.state, (state) => state.sheetItem);
   useFocusRecovery();
+  useToastLifetime();
   if (sheetItem) return <WaypointSheet item={sheetItem} />;
   return (
     <View style={[styles.toast, { top: top + HEADER_HEIGHT + SPACING.sm }]}>

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../test/support/render-app';
 import { createSimulatedCamera } from '../../../../test/support/stand-ins/postcards';
 import { buildTrail, getTestPosition } from '../../../../test/support/trail-factory';
+import { TOAST_DURATION_MS } from '../features/toasts/use-toast-lifetime';
 
 async function pressControl(name, role = 'button') {
   await fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
@@ -29,6 +30,16 @@ test('the Waypoint Sheet marks a point visited by hand', async () => {
   const { visits } = await renderApp('/point/riverside-2');
   await pressControl('Mark as visited');
   expect(visits.state.getState().visits).toMatchObject([{ pointId: 'riverside-2', method: 'manual' }]);
+});
+
+test('closing the Waypoint Sheet does not prolong a toast', async () => {
+  const { toasts } = await renderApp('/point/riverside-2');
+  await screen.findByRole('button', { name: 'Close' });
+  await act(() => toasts.showToast('Queued: Bridge 3'));
+  await act(() => jest.advanceTimersByTime(TOAST_DURATION_MS / 2));
+  await pressControl('Close');
+  await act(() => jest.advanceTimersByTime(TOAST_DURATION_MS / 2));
+  expect(screen.queryByText('Queued: Bridge 3')).toBeNull();
 });
 
 test('the whole transcript follows the language switch', async () => {
