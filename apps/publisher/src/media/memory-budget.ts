@@ -1,8 +1,8 @@
 import { Semaphore } from 'async-mutex';
 
 /**
- * Shared by all concurrent image operations, so that the process stays under 500 MB. On Linux that also needs
- * MALLOC_ARENA_MAX=2 in the environment, or glibc retains the freed memory of every thread.
+ * Shared by all concurrent image operations, so that the process stays under 500 MB. The `trails` script
+ * also limits V8's young generation, and sets MALLOC_ARENA_MAX because glibc retains each thread's freed memory.
  */
 const BUDGET_MB = 160;
 const ENCODER_MEMORY_MB = 15;
