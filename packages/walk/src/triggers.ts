@@ -3,8 +3,8 @@ import { isAccurateFix, type Fix } from './fix';
 import { calculateDistanceM } from './geometry';
 import type { WalkRules } from './rules';
 
-export const MIN_RUN_DURATION_MS = 3000;
-export const MAX_FIX_GAP_MS = 30_000;
+const MIN_RUN_DURATION_MS = 3000;
+const MAX_FIX_GAP_MS = 30_000;
 
 export const triggerStateSchema = z.object({
   /** The points visited on this journey, in the order of their visits. */

@@ -28,7 +28,7 @@ interface ScreenProps {
 }
 
 /** Returns to the previous screen, or to Trails if a link opened this one. */
-export function navigateBack(): void {
+function navigateBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }

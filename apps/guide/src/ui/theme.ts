@@ -5,7 +5,7 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, margin: 20, xl: 24, xxl: 
 export const RADIUS = { picture: 4, control: 6, sheet: 16, round: 999 } as const;
 export const TARGET_SIZE = 48;
 export const HEADER_HEIGHT = 56;
-export const MAX_CONTENT_WIDTH = 680;
+const MAX_CONTENT_WIDTH = 680;
 
 /** Centres a block and limits it to a readable width. */
 export const READABLE_COLUMN = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' } as const;

@@ -6,7 +6,7 @@ import type { FailureReason } from './download-records';
 import { CorruptFileError, discardTransfer, fetchMissingFiles } from './fetch-files';
 import { startStallWatchdog } from './stall-watchdog';
 
-export const RETRY_DELAYS_MS = [2000, 4000, 8000];
+const RETRY_DELAYS_MS = [2000, 4000, 8000];
 const HTTP_NOT_FOUND = 404;
 
 /** An interrupted job stays in the queue. */

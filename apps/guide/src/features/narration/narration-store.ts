@@ -20,7 +20,7 @@ import type { AssetResolver } from './playlist';
 import { createWalkAudioSession } from './walk-audio-session';
 
 /** A queued point no longer plays by itself once the walker is this far outside its radius. */
-export const LEFT_BEHIND_DISTANCE_M = 150;
+const LEFT_BEHIND_DISTANCE_M = 150;
 
 interface NarrationState {
   /** The point that the Waypoint Sheet shows. */
