@@ -5,4 +5,5 @@ export * from './language';
 export * from './manifest';
 export * from './parse-manifest';
 export * from './schema-helpers';
+export * from './thumbnail';
 export * from './waypoint';

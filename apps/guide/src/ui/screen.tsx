@@ -1,6 +1,6 @@
 import { router, useIsFocused } from 'expo-router';
 import ArrowLeft from '@lucide/icons/icons/arrow-left';
-import { useEffect, useRef, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslator } from '../i18n/language-context';
 import { IconButton } from './button';
@@ -21,7 +21,6 @@ interface ScreenProps {
   isScrollable?: boolean;
   /** Makes the content a tab stop, so that a keyboard can scroll a screen that has no controls. */
   isTextOnly?: boolean;
-  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
   /** The main action, pinned within thumb reach. */
   footer?: ReactNode;
   children: ReactNode;
@@ -41,7 +40,6 @@ export function Screen({
   hasLanguageSwitch = true,
   isScrollable = true,
   isTextOnly = false,
-  scrollRef,
   footer,
   children,
 }: ScreenProps) {
@@ -82,7 +80,6 @@ export function Screen({
       </View>
       {isScrollable ? (
         <ScrollView
-          ref={scrollRef}
           tabIndex={isTextOnly ? 0 : undefined}
           automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"

@@ -20,7 +20,7 @@ export interface Playback {
   durationSec: number;
 }
 
-export interface StartOptions {
+interface StartOptions {
   language: Language;
   rate: number;
   startSec: number;
@@ -176,5 +176,3 @@ export function createPlayer({
     },
   };
 }
-
-export type Player = ReturnType<typeof createPlayer>;

@@ -1,4 +1,4 @@
-import { selectText, type AssetOwner, type Language, type Waypoint } from '@trails/content';
+import { getThumbnailPath, selectText, type AssetOwner, type Language, type Waypoint } from '@trails/content';
 import type { AudioTrack } from '../../ports/audio';
 import { getPointIndex, hasAudio, type NarrationItem } from './narration-item';
 
@@ -42,7 +42,7 @@ export function buildPlaylist(item: NarrationItem, options: PlaylistOptions): Pr
       const [image] = point.images;
       const [uri, artworkUri] = await Promise.all([
         assets.resolveAssetUri(trail, selectText(point.audio, language)),
-        image && assets.resolveAssetUri(trail, trail.imageInfo[image]?.thumbnail ?? image),
+        image && assets.resolveAssetUri(trail, getThumbnailPath(trail, image)),
       ]);
       const title = selectText(point.title, language);
       return { point, uri, artworkUri, title, albumTitle: selectText(trail.title, language) };
