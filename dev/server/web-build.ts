@@ -15,7 +15,7 @@ const SOURCE_PATTERNS = ['package-lock.json', 'apps/guide/**', 'packages/{conten
 const IGNORED_PATTERNS = [
   '**/{node_modules,dist,android,ios}/**',
   '**/*.{test.*,tsbuildinfo}',
-  'dev/{public,server}/**',
+  'dev/public/**',
 ];
 /** An older build can still be in use by a running server, so it is kept this long. */
 const BUILD_RETENTION_MS = 60 * 60_000;
